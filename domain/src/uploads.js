@@ -1,0 +1,9 @@
+const MEGABYTE = 1024 * 1024;
+
+export const UPLOAD_LIMITS = { document: 25 * MEGABYTE, photo: 15 * MEGABYTE };
+export const PHOTO_DISPLAY_EDGE = 2048;
+export const PHOTO_THUMBNAIL_EDGE = 720;
+
+export const megabytes = (bytes) => `${Math.round(bytes / MEGABYTE)} MB`;
+
+export const thumbnailUrl = (fileUrl) => `${fileUrl}?size=thumbnail`;
