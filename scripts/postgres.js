@@ -1,0 +1,64 @@
+// A throwaway PostgreSQL on loopback, for tests and benchmarks.
+import { execFileSync } from "node:child_process";
+import { once } from "node:events";
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { createServer } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+const DEBIAN = "/usr/lib/postgresql";
+
+const toolPath = (name) =>
+  existsSync(DEBIAN) ? join(DEBIAN, readdirSync(DEBIAN).at(-1), "bin", name) : name;
+
+// PostgreSQL refuses to run as root.
+function account() {
+  if (process.getuid?.() !== 0) return {};
+  const [uid, gid] = ["-u", "-g"].map((flag) => Number(execFileSync("id", [flag, "postgres"])));
+  return { uid, gid };
+}
+
+export async function freePort() {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address();
+  await once(server.close(), "close");
+  return port;
+}
+
+/** `isDurable: false` skips syncing to disk, which tests do not need and measurements do. */
+export async function startPostgres({ isDurable = true } = {}) {
+  const [folder, port, user] = [
+    mkdtempSync(join(tmpdir(), "portal-postgres-")),
+    await freePort(),
+    account(),
+  ];
+  if (user.uid) chownSync(folder, user.uid, user.gid);
+  const tool = (name, ...args) =>
+    execFileSync(toolPath(name), args, { ...user, cwd: folder, stdio: "pipe" });
+  const control = (...args) =>
+    tool("pg_ctl", "-D", folder, "-l", join(folder, "log"), "-w", ...args);
+
+  tool(
+    "initdb",
+    "-D",
+    folder,
+    "-U",
+    "postgres",
+    "-A",
+    "trust",
+    "-E",
+    "UTF8",
+    "--locale=C.UTF-8",
+    "--no-sync",
+  );
+  control("-o", `-h 127.0.0.1 -p ${port} -k ${folder} -N 400 -c fsync=${isDurable}`, "start");
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crashAndRestart: () => control("-m", "immediate", "restart"),
+    stop() {
+      control("-m", "immediate", "stop");
+      rmSync(folder, { recursive: true });
+    },
+  };
+}

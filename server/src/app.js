@@ -1,0 +1,61 @@
+import cookie from "@fastify/cookie";
+import cors from "@fastify/cors";
+import formBody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import swagger from "@fastify/swagger";
+import Fastify, { LogController } from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { Problem } from "@portal/domain/problems";
+import { identifyLiveUser } from "#modules/access/service";
+import { errorHandler } from "#platform/failures";
+import { addRoute, serializerCompiler, validatorCompiler } from "#platform/routing";
+import { serveFrontEnds } from "./frontEnds.js";
+
+function securityHeaders({ isDemo, publicUrl }) {
+  const isHttps = publicUrl?.startsWith("https:") ?? false;
+  const directives = {
+    fontSrc: ["'self'", "data:"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", "data:", "blob:"],
+    connectSrc: ["'self'", "data:", "blob:"],
+    // The hand-off page's form ends in a redirect to the gateway, wherever that is.
+    formAction: null,
+    // In demo, the app's development server frames these pages from another port.
+    frameAncestors: isDemo ? ["*"] : ["'self'"],
+    upgradeInsecureRequests: isHttps ? [] : null,
+  };
+  return {
+    contentSecurityPolicy: { directives },
+    crossOriginResourcePolicy: false,
+    frameguard: false,
+    hsts: isHttps,
+  };
+}
+
+export async function buildApp(ctx) {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    // Paths hold signed links, so they stay out of the log.
+    logController: new LogController({ disableRequestLogging: true }),
+    exposeHeadRoutes: false,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  app.decorateRequest("actor", null).decorateRequest("answersWithPage", false);
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(errorHandler(ctx, ctx.parts.constraints));
+  app.setNotFoundHandler(() => Promise.reject(new Problem("not_found")));
+
+  await app.register(helmet, securityHeaders(ctx.config));
+  if (ctx.config.isDemo) await app.register(cors, { methods: "GET,POST,PUT,DELETE" });
+  await app.register(cookie).register(formBody).register(multipart);
+  await app.register(swagger, {
+    openapi: { info: { title: "Residential Community Portal API", version: "1" } },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const route of ctx.parts.routes) addRoute(app, ctx, route);
+  await serveFrontEnds(app);
+  ctx.live.attach(app.server, (token) => identifyLiveUser(ctx, token));
+  return app;
+}

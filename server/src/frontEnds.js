@@ -1,0 +1,39 @@
+import { createRequire } from "node:module";
+import { dirname } from "node:path";
+import { fileURLToPath } from "node:url";
+import staticFiles from "@fastify/static";
+import { Problem } from "@portal/domain/problems";
+
+const folder = (path) => fileURLToPath(new URL(path, import.meta.url));
+const FINGERPRINTED = /[\\/](_expo|assets)[\\/]/;
+
+// A single-page app answers every path below it, so that reloads and links work.
+const singlePageApp = (root) => async (scope) => {
+  await scope.register(staticFiles, {
+    root,
+    preCompressed: true,
+    redirect: true,
+    cacheControl: false,
+    setHeaders(reply, path) {
+      const isFixed = FINGERPRINTED.test(path.slice(root.length));
+      reply.header("cache-control", isFixed ? "public, max-age=31536000, immutable" : "no-cache");
+    },
+  });
+  scope.setNotFoundHandler((request, reply) => {
+    const isScreen = request.method === "GET" && !/\.\w+$/.test(request.url.split("?")[0]);
+    if (!isScreen) throw new Problem("not_found");
+    return reply.code(200).sendFile("index.html");
+  });
+};
+
+export async function serveFrontEnds(app) {
+  await app.register(singlePageApp(folder("../../app/dist")), { prefix: "/app" });
+  await app.register(singlePageApp(folder("../../console/dist")), { prefix: "/console" });
+  const assets = {
+    "/assets": folder("../public"),
+    "/assets/pdfjs": dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json")),
+  };
+  for (const [prefix, root] of Object.entries(assets)) {
+    await app.register(staticFiles, { root, prefix, decorateReply: false });
+  }
+}

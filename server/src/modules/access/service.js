@@ -1,0 +1,4 @@
+export * from "./customerRules.js";
+export * from "./staffRules.js";
+
+export const anyone = { name: "anyone" };

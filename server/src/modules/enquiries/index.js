@@ -1,0 +1,71 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { DAY, HOUR } from "@portal/domain/dates";
+import { enquiryInput } from "@portal/domain/signIn";
+import { anyone, anyStaff } from "#modules/access/service";
+import { countOf, insertRow, updateRow } from "#platform/queries";
+import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
+import { throttle } from "#platform/throttle";
+
+const PER_NUMBER = { limit: 5, per: DAY, message: "We have your messages and will be in touch" };
+const PER_ADDRESS = { limit: 60, per: HOUR };
+
+const routes = [
+  {
+    method: "POST",
+    url: "/enquiries",
+    summary: "Send a message from the contact form",
+    access: anyone,
+    body: enquiryInput,
+    status: 201,
+    response: shapes.done,
+    async handler({ ctx, body, request }) {
+      await throttle(ctx, `enquiry:${body.phone}`, PER_NUMBER);
+      await throttle(ctx, `enquiry:${request.ip}`, PER_ADDRESS);
+      await insertRow(ctx, "enquiries", { ...body, createdAt: ctx.clock.now() });
+    },
+  },
+  ...resourceRoutes({
+    name: "enquiries",
+    noun: "contact-form message",
+    table: "enquiries",
+    read: anyStaff,
+    shape: z.object({
+      id: shapes.id,
+      name: shapes.text,
+      phone: shapes.text,
+      email: shapes.text.nullable(),
+      message: shapes.text,
+      createdAt: shapes.instant,
+      handledAt: shapes.instant.nullable(),
+    }),
+    sort: ["createdAt", "desc"],
+    search: ["name", "phone", "message"],
+    filters: {
+      isHandled: { schema: z.stringbool(), where: (is) => sql`(handled_at is not null) = ${is}` },
+    },
+  }),
+  {
+    method: "POST",
+    url: "/staff/enquiries/:id/handled",
+    summary: "Mark a contact-form message as handled",
+    access: anyStaff,
+    response: shapes.done,
+    handler: ({ ctx, params }) =>
+      updateRow(ctx, "enquiries", params.id, { handledAt: ctx.clock.now() }),
+  },
+];
+
+export default {
+  routes,
+  waitingWork: {
+    enquiries: {
+      label: "Contact-form messages",
+      access: anyStaff,
+      resource: "enquiries",
+      filter: { isHandled: false },
+      count: (ctx) => countOf(ctx.db.selectFrom("enquiries").where("handledAt", "is", null)),
+    },
+  },
+};

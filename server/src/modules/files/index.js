@@ -1,0 +1,16 @@
+import { HOUR } from "@portal/domain/dates";
+import { rowById } from "#platform/queries";
+import { routes } from "./routes.js";
+import { drawn, forgetUnattachedUploads } from "./service.js";
+
+export default {
+  routes,
+  jobs: {
+    drawFile: {
+      lane: "bulk",
+      run: async (ctx, { id }) => drawn(ctx, await rowById(ctx, "files", id)),
+    },
+    removeBytes: { lane: "bulk", run: (ctx, { key }) => ctx.store.remove(key) },
+  },
+  sweeps: [{ name: "unattached uploads", every: HOUR, run: forgetUnattachedUploads }],
+};

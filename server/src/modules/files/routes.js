@@ -1,0 +1,81 @@
+import * as z from "zod";
+import { HOUR } from "@portal/domain/dates";
+import { userOrStaff } from "#modules/access/service";
+import { originOf } from "#platform/origin";
+import { rowById } from "#platform/queries";
+import * as shapes from "#platform/shapes";
+import { throttle } from "#platform/throttle";
+import { allowReading, fileLinkHolder, receiveUpload, sendFile, signFileLink } from "./service.js";
+
+const UPLOADS = { limit: 200, per: HOUR, message: "Too many uploads. Try again in an hour" };
+const FILE = "a PDF or JPEG";
+
+const fileReader = {
+  name: "the file's audience",
+  identify: userOrStaff.identify,
+  async authorize({ ctx, actor, params }) {
+    const file = await rowById(ctx, "files", params.id);
+    await allowReading(ctx, actor, file);
+    return { file };
+  },
+};
+
+export const routes = [
+  {
+    method: "POST",
+    url: "/files",
+    summary: "Upload a file",
+    access: userOrStaff,
+    query: z.object({ kind: z.enum(["photo", "document"]).default("photo") }),
+    status: 201,
+    response: z.object({
+      id: shapes.id,
+      fileUrl: shapes.text,
+      name: shapes.text,
+      mime: shapes.text,
+    }),
+    transaction: false,
+    async handler({ ctx, actor, query, request }) {
+      if (actor.userId) await throttle(ctx, `upload:${actor.userId}`, UPLOADS);
+      return receiveUpload(ctx, request, { ...query, uploadedBy: actor.staffId ?? actor.userId });
+    },
+  },
+  {
+    method: "GET",
+    url: "/files/:id",
+    summary: "Read a file",
+    access: fileReader,
+    query: z.object({ size: z.enum(["thumbnail"]).optional() }),
+    response: FILE,
+    handler({ ctx, file, query, reply }) {
+      const isPhoto = Boolean(file.thumbnailKey);
+      if (isPhoto)
+        reply.headers({ "cache-control": "private, max-age=900", vary: "authorization, cookie" });
+      return sendFile(ctx, reply, file, query);
+    },
+  },
+  {
+    method: "GET",
+    url: "/files/:id/link",
+    summary: "Get five-minute links to a file",
+    access: fileReader,
+    response: z.object({
+      name: shapes.text,
+      mime: shapes.text,
+      viewUrl: shapes.text,
+      downloadUrl: shapes.text,
+    }),
+    handler({ ctx, actor, file, request }) {
+      const link = `${originOf(ctx, request)}/links/${signFileLink(ctx, actor, file)}`;
+      return { ...file, viewUrl: `${link}/view`, downloadUrl: link };
+    },
+  },
+  {
+    method: "GET",
+    url: "/links/:token",
+    summary: "Download a file by its signed link",
+    access: fileLinkHolder,
+    response: FILE,
+    handler: ({ ctx, file, reply }) => sendFile(ctx, reply, file, { disposition: "attachment" }),
+  },
+];

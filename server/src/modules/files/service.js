@@ -1,0 +1,167 @@
+import { buffer } from "node:stream/consumers";
+import contentDisposition from "content-disposition";
+import { DAY, MINUTE } from "@portal/domain/dates";
+import { fileIdOf, fileUrlOf } from "@portal/domain/fields";
+import { Problem } from "@portal/domain/problems";
+import { megabytes, UPLOAD_LIMITS } from "@portal/domain/uploads";
+import { insertRow, insertRows, isAmong, rowById } from "#platform/queries";
+import { allowReading } from "./audience.js";
+import { inspect, PDF } from "./intake.js";
+
+export { allowReading };
+
+const LINK_LIFETIME = 5 * MINUTE;
+
+/** A name that is safe on any phone or disk, with the extension of what we really store. */
+export function fileName(title, mime) {
+  const stem = title
+    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, "")
+    .replace(/[\\/:*?"<>|\p{Cc}\p{Cs}]+/gu, "-")
+    .replace(/^[.\s]+/, "");
+  return `${[...stem].slice(0, 100).join("").trim() || "file"}.${mime === PDF ? "pdf" : "jpg"}`;
+}
+
+/** The bytes of a multipart request's file, refused as soon as they pass `limit`. */
+export async function readUpload(request, limit) {
+  const part =
+    request.isMultipart() && (await request.file({ limits: { fileSize: limit, files: 1 } }));
+  if (!part) throw new Problem("invalid", "Send the file as multipart form data");
+  const bytes = await buffer(part.file);
+  if (part.file.truncated) throw new Problem("too_large", `This file is over ${megabytes(limit)}`);
+  return { bytes, name: part.filename ?? "" };
+}
+
+/** Checks and stores a photo or document. Only its uploader can read it until it is attached. */
+export async function saveUpload(ctx, { bytes: original, name, kind, uploadedBy, scope }) {
+  const { bytes, thumbnail, ...facts } = await inspect(original, kind);
+  const file = await insertRow(ctx, "files", {
+    ...facts,
+    name: fileName(name, facts.mime),
+    size: bytes.length,
+    key: await ctx.store.put(bytes),
+    thumbnailKey: thumbnail && (await ctx.store.put(thumbnail)),
+    audience: "uploader",
+    uploadedBy,
+    createdAt: ctx.clock.now(),
+    ...scope,
+  });
+  return { ...file, fileUrl: fileUrlOf(file.id) };
+}
+
+export const receiveUpload = async (ctx, request, { kind, uploadedBy }) =>
+  saveUpload(ctx, { ...(await readUpload(request, UPLOAD_LIMITS[kind])), kind, uploadedBy });
+
+/** Sets who may read these files. `scope` is `{audience, bookingId?, projectId?, tower?}`. */
+export const shareFiles = (ctx, fileUrls, scope) =>
+  ctx.db
+    .updateTable("files")
+    .set({ bookingId: null, projectId: null, tower: null, ...scope })
+    .where(isAmong("id", fileUrls.map(fileIdOf)))
+    .execute();
+
+/**
+ * Gives the caller's fresh uploads to a record's audience. A URL that is not one of them is
+ * refused, so nobody can republish another person's file. `kept` are already on the record.
+ */
+export async function attachFiles(ctx, actor, fileUrls, scope, { kept = [], photosOnly } = {}) {
+  const added = [...new Set(fileUrls)].filter((url) => !kept.includes(url));
+  const own = await ctx.db
+    .selectFrom("files")
+    .select("mime")
+    .where(isAmong("id", added.map(fileIdOf)))
+    .where((file) => file.and({ audience: "uploader", uploadedBy: actor.staffId ?? actor.userId }))
+    .forUpdate()
+    .execute();
+  if (own.length < added.length) throw new Problem("forbidden", "Upload the file again");
+  if (photosOnly && own.some((file) => file.mime === PDF)) {
+    throw new Problem("wrong_file_type", "Use a JPEG, PNG or WebP photo");
+  }
+  await shareFiles(ctx, fileUrls, scope);
+}
+
+/**
+ * Records PDFs that a job draws later, or their first reader does. Each is `{name, recipe, ...scope}`,
+ * and `recipe.maker` names one of the modules' `fileMakers`. Returns their ids.
+ */
+export async function promisePdfs(ctx, promises, { drawNow = true } = {}) {
+  const rows = promises.map(({ name, recipe, ...scope }) => ({
+    ...scope,
+    name: fileName(name, PDF),
+    mime: PDF,
+    recipe: JSON.stringify(recipe),
+    createdAt: ctx.clock.now(),
+  }));
+  const files = await insertRows(ctx, "files", rows);
+  if (drawNow) await ctx.jobs.enqueue(ctx, "drawFile", files);
+  return files.map((file) => file.id);
+}
+
+/** The file with its bytes in the store. The first drawing to finish stands for ever. */
+export async function drawn(ctx, file) {
+  if (file.key) return file;
+  const bytes = await ctx.parts.fileMakers[file.recipe.maker](ctx, file.recipe);
+  const key = await ctx.store.put(bytes);
+  const mine = await ctx.db
+    .updateTable("files")
+    .set({ key, size: bytes.length })
+    .where((row) => row.and({ id: file.id, key: null }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!mine) await ctx.store.remove(key);
+  return mine ?? rowById(ctx, "files", file.id);
+}
+
+export async function sendFile(ctx, reply, stored, { size, disposition = "inline" } = {}) {
+  const file = await drawn(ctx, stored);
+  const key = (size === "thumbnail" && file.thumbnailKey) || file.key;
+  const stream = await ctx.store.stream(key);
+  reply.type(file.mime);
+  reply.header("content-disposition", contentDisposition(file.name, { type: disposition }));
+  if (key === file.key) reply.header("content-length", file.size);
+  return stream;
+}
+
+export const signFileLink = (ctx, { userId, sessionId, staffId, role }, file) =>
+  ctx.tokens.sign("file", { fileId: file.id, userId, sessionId, staffId, role }, LINK_LIFETIME);
+
+/** A signed link gives `file`, and only while the person who asked for it may still read it. */
+export const fileLinkHolder = {
+  name: "holder of a signed file link",
+  async authorize({ ctx, params }) {
+    const claims = ctx.tokens.read("file", params.token);
+    if (!claims) throw new Problem("link_expired");
+    const file = await rowById(ctx, "files", claims.fileId);
+    await allowReading(ctx, claims, file);
+    return { file };
+  },
+};
+
+/** Removes files, with their bytes, once the transaction commits. */
+export async function deleteFiles(ctx, fileUrls) {
+  const files = await ctx.db
+    .deleteFrom("files")
+    .where(isAmong("id", fileUrls.map(fileIdOf)))
+    .returning(["key", "thumbnailKey"])
+    .execute();
+  const keys = files.flatMap((file) => [file.key, file.thumbnailKey]).filter(Boolean);
+  await ctx.jobs.enqueue(
+    ctx,
+    "removeBytes",
+    keys.map((key) => ({ key })),
+  );
+}
+
+export const forgetUnattachedUploads = (root) =>
+  root.transact(async (ctx) => {
+    const files = await ctx.db
+      .selectFrom("files")
+      .select("id")
+      .where("audience", "=", "uploader")
+      .where("createdAt", "<", ctx.clock.after(-7 * DAY))
+      .forUpdate()
+      .execute();
+    await deleteFiles(
+      ctx,
+      files.map((file) => fileUrlOf(file.id)),
+    );
+  });

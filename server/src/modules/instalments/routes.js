@@ -1,0 +1,27 @@
+import { isOwner, unitOwner } from "#modules/access/service";
+import * as shapes from "#platform/shapes";
+import * as z from "zod";
+import { scheduleOf } from "./service.js";
+import { instalmentShape, summaryShape } from "./shapes.js";
+
+export const routes = [
+  {
+    method: "GET",
+    url: "/units/:unitId/instalments",
+    summary: "List a unit's instalments",
+    access: unitOwner,
+    response: shapes.listOf(instalmentShape, { summary: summaryShape }),
+    handler: ({ ctx, booking }) => scheduleOf(ctx, booking),
+  },
+];
+
+export const homeCards = {
+  instalments: {
+    when: isOwner,
+    shape: z.object({ next: instalmentShape.nullable(), summary: summaryShape }),
+    async load({ ctx, booking }) {
+      const { items, summary } = await scheduleOf(ctx, booking);
+      return { next: items.find((item) => item.outstanding > 0) ?? null, summary };
+    },
+  },
+};

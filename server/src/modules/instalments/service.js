@@ -1,0 +1,72 @@
+import { instalmentStatus, isOverdue, outstandingOn, summarise } from "@portal/domain/dues";
+import { rupees } from "@portal/domain/money";
+import { fieldProblem, Problem } from "@portal/domain/problems";
+import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
+import { announce } from "#modules/notifications/service";
+import { insertRows, rowById, updateRow } from "#platform/queries";
+
+export const presentInstalment = (row, today) => ({
+  ...row,
+  outstanding: outstandingOn(row, today),
+  status: instalmentStatus(row, today),
+  isOverdue: isOverdue(row, today),
+});
+
+/** A booking's schedule in date order, with its totals. */
+export async function scheduleOf(ctx, { bookingId, unitId }) {
+  const rows = await ctx.db
+    .selectFrom("dues")
+    .leftJoin("milestones", "milestones.id", "dues.milestoneId")
+    .leftJoin("payments", (join) =>
+      join.onRef("payments.targetId", "=", "dues.id").on("payments.status", "=", "pending"),
+    )
+    .select(["dues.id", "label", "dues.amount", "paidAmount", "dueDate", "milestoneId", "step"])
+    .select(["milestones.plannedDate as expectedDate", "payments.id as pendingPaymentId"])
+    .where("dues.bookingId", "=", bookingId)
+    .where("kind", "=", "instalment")
+    .orderBy("dueDate")
+    .orderBy("dues.seq")
+    .execute();
+  const today = ctx.clock.today();
+  return {
+    items: rows.map((row) => presentInstalment({ ...row, unitId }, today)),
+    summary: summarise(rows, today),
+  };
+}
+
+async function changeSchedules(ctx, bookingIds, change) {
+  await lockBookings(ctx, bookingIds);
+  const result = await change();
+  await rebalanceAccounts(ctx, bookingIds, "instalment");
+  await announce(ctx, { bookingIds, ownersOnly: true });
+  return result;
+}
+
+/** Each is `{bookingId, label, amount}` with a `dueDate`, `milestoneId` or `step`. Credit goes to them. */
+export function addInstalments(ctx, instalments) {
+  const defaults = { dueDate: null, milestoneId: null, step: null, createdAt: ctx.clock.now() };
+  const rows = instalments.map((each) => ({ ...defaults, ...each, kind: "instalment" }));
+  const bookingIds = [...new Set(rows.map((row) => row.bookingId))];
+  return changeSchedules(ctx, bookingIds, () => insertRows(ctx, "dues", rows));
+}
+
+export const editInstalment = (ctx, { id, bookingId }, terms) =>
+  changeSchedules(ctx, [bookingId], async () => {
+    const { paidAmount } = await rowById(ctx, "dues", id);
+    if (terms.amount < paidAmount) {
+      throw fieldProblem("amount", `${rupees(paidAmount)} is already paid, so it cannot be less`);
+    }
+    return updateRow(ctx, "dues", id, terms);
+  });
+
+export const removeInstalment = (ctx, { id, bookingId }) =>
+  changeSchedules(ctx, [bookingId], () =>
+    ctx.db
+      .deleteFrom("dues")
+      .where("id", "=", id)
+      .execute()
+      .catch((error) => {
+        if (!["payments", "allocations"].includes(error.table)) throw error;
+        throw new Problem("in_use", "An instalment with payments cannot be deleted");
+      }),
+  );

@@ -1,0 +1,3 @@
+export { newReference, REFERENCE_PATTERN } from "./reference.js";
+export { failPayment, linesOf, lockPayment, recordPayment, settlePayment } from "./settling.js";
+export { startPayment } from "./starting.js";

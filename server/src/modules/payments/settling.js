@@ -1,0 +1,82 @@
+// Every change of a payment's state. Each runs inside the caller's transaction.
+import { rupees, sumOf } from "@portal/domain/money";
+import { allowIf } from "#modules/access/service";
+import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
+import { announce, notify, payersOf } from "#modules/notifications/service";
+import { issueReceipt } from "#modules/receipts/service";
+import { insertRow, rowById, updateRow } from "#platform/queries";
+import { newReference } from "./reference.js";
+
+/** The payment as it is once its booking is locked. */
+export async function lockPayment(ctx, paymentId) {
+  await lockBookings(ctx, [(await rowById(ctx, "payments", paymentId)).bookingId]);
+  return rowById(ctx, "payments", paymentId);
+}
+
+/** What a payment paid for, from the result of a rebalance. */
+export function linesOf(payment, { changes, dues }) {
+  const lines = changes
+    .filter((change) => change.paymentId === payment.id)
+    .map(({ dueId, amount }) => ({
+      dueId,
+      amount,
+      label: dues.find((due) => due.id === dueId).label,
+    }));
+  const rest = payment.amount - sumOf(lines);
+  return rest > 0 ? [...lines, { dueId: null, amount: rest, label: "Held as credit" }] : lines;
+}
+
+async function credit(ctx, payment) {
+  const { bookingId, targetType, amount } = payment;
+  const [account] = await rebalanceAccounts(ctx, [bookingId], targetType);
+  await notify(ctx, payersOf(bookingId, targetType), {
+    category: "payments",
+    title: `${rupees(amount)} received`,
+    body: "Thank you. Your receipt is ready.",
+    link: { screen: "Receipt", params: { paymentId: payment.id } },
+  });
+  // Last, because it holds the project's counter until the transaction ends.
+  const receipt = await issueReceipt(ctx, payment, linesOf(payment, account));
+  return { ...payment, receipt };
+}
+
+/**
+ * Marks money as arrived, even after a failure or a withdrawal. Settling twice changes nothing.
+ * `facts` are `{method, receivedOn}` and any of `amount`, `bankReference`, `providerRef`, `payerName`.
+ */
+export async function settlePayment(ctx, paymentId, facts) {
+  const payment = await lockPayment(ctx, paymentId);
+  if (payment.status === "succeeded") return payment;
+  const success = {
+    status: "succeeded",
+    settledAt: ctx.clock.now(),
+    failure: null,
+    failureReason: null,
+  };
+  return credit(ctx, await updateRow(ctx, "payments", paymentId, { ...facts, ...success }));
+}
+
+/** Money that staff saw arrive: `{bookingId, targetType, targetId?, amount}` and the same facts. */
+export async function recordPayment(ctx, facts) {
+  await lockBookings(ctx, [facts.bookingId]);
+  if (facts.targetId) {
+    const target = await rowById(ctx, "dues", facts.targetId);
+    allowIf(target.bookingId === facts.bookingId && target.kind === facts.targetType);
+  }
+  const now = ctx.clock.now();
+  const success = {
+    status: "succeeded",
+    reference: newReference(),
+    createdAt: now,
+    settledAt: now,
+  };
+  return credit(ctx, await insertRow(ctx, "payments", { ...facts, ...success }));
+}
+
+/** `failure` is declined, withdrawn or rejected. A failure never undoes a success. */
+export async function failPayment(ctx, paymentId, failure, failureReason = null) {
+  const payment = await lockPayment(ctx, paymentId);
+  if (payment.status !== "pending") return payment;
+  await announce(ctx, payersOf(payment.bookingId, payment.targetType));
+  return updateRow(ctx, "payments", paymentId, { status: "failed", failure, failureReason });
+}

@@ -1,0 +1,104 @@
+import QRCode from "qrcode";
+import { ToWords } from "to-words/en-IN";
+import { dayInIndia, dayLabel } from "@portal/domain/dates";
+import { colours } from "@portal/domain/look";
+import { percentLabel, rupees } from "@portal/domain/money";
+import { METHOD_LABELS } from "@portal/domain/payments";
+import { createPaper, MUTED } from "#platform/pdf/paper";
+import { rowById } from "#platform/queries";
+import { checkUrlOf } from "./service.js";
+
+const QR_SIZE = 78;
+const words = new ToWords();
+const exact = (paise) => rupees(paise, { exact: true });
+
+/** Rupees and paise are spelt apart, so that no floating point touches the figure. */
+export function amountInWords(amount) {
+  const paise = amount % 100;
+  const whole = `Rupees ${words.convert((amount - paise) / 100)}`;
+  return `${whole}${paise > 0 ? ` and ${words.convert(paise)} Paise` : ""} Only`;
+}
+
+function qrCell(doc, url) {
+  const { modules } = QRCode.create(url);
+  const dot = QR_SIZE / modules.size;
+  function draw(x, y) {
+    modules.data.forEach((isDark, at) => {
+      if (isDark)
+        doc.rect(x + (at % modules.size) * dot, y + Math.floor(at / modules.size) * dot, dot, dot);
+    });
+    doc.fill(colours.ink).link(x, y, QR_SIZE, QR_SIZE, url);
+  }
+  return { share: 1, height: QR_SIZE, draw };
+}
+
+function taxRows({ gstRate, base, cgst, sgst }) {
+  const half = percentLabel(gstRate / 2);
+  return [
+    ["Value before GST", exact(base)],
+    [`CGST at ${half}`, exact(cgst)],
+    [`SGST at ${half}`, exact(sgst)],
+  ];
+}
+
+export async function drawReceipt(ctx, { id }) {
+  const receipt = await rowById(ctx, "receipts", id);
+  const { developer, project, amount, tax, lines, ...facts } = receipt.contents;
+  const paper = createPaper(ctx, {
+    title: "Payment receipt",
+    footer:
+      "This receipt is not a tax invoice. It was issued electronically and needs no signature.",
+    createdAt: receipt.issuedAt,
+  });
+
+  paper.letterhead({
+    name: developer.name,
+    lines: [developer.address, developer.gstin && `GSTIN ${developer.gstin}`],
+    details: [`No. ${receipt.number}`, `Issued ${dayLabel(dayInIndia(receipt.issuedAt))}`],
+  });
+  const received = [
+    ["Amount received", MUTED],
+    [exact(amount), { size: 24, bold: true }],
+    [amountInWords(amount)],
+  ];
+  paper.columns([{ lines: received }], { fill: colours.fill, padding: 14, inset: 16 });
+  paper.space();
+  paper.facts({
+    [facts.ownerNames.length > 1 ? "Owners" : "Owner"]: facts.ownerNames.join(", "),
+    Unit: `${facts.unitLabel}, ${project.name}, ${project.city}`,
+    "Paid by": facts.payerName,
+    "RERA registration": project.reraNumber,
+    "Date received": dayLabel(facts.receivedOn),
+    Method: METHOD_LABELS[facts.method],
+    "Bank or gateway reference": facts.bankReference,
+    "Payment reference": facts.reference,
+  });
+  paper.space();
+
+  const heads = (title) => [
+    { title, share: 3 },
+    { title: "Amount", align: "right" },
+  ];
+  paper.table(heads("Paid towards"), [
+    ...lines.map((line) => [line.label, exact(line.amount)]),
+    { cells: ["Total", exact(amount)], bold: true },
+  ]);
+  paper.space();
+  if (tax.gstRate > 0) paper.table(heads("The total includes"), taxRows(tax));
+  paper.space(24);
+
+  const check = [
+    ["Check this receipt", { bold: true }],
+    ["Scan the code to see its number, date and amount, and whether it still stands.", MUTED],
+  ];
+  const issuer = [
+    [`For ${developer.name}`, { bold: true }],
+    [developer.signatory, MUTED],
+  ];
+  paper.columns([
+    qrCell(paper.doc, checkUrlOf(ctx, receipt)),
+    { share: 2, lines: check },
+    { share: 2.6, align: "right", lines: issuer },
+  ]);
+  return paper.finish();
+}

@@ -1,0 +1,2 @@
+export { makeCode } from "./codes.js";
+export { signOutEverywhere, startSession } from "./sessions.js";

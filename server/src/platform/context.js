@@ -1,0 +1,26 @@
+/**
+ * What every service takes as `ctx`: the database and the platform's parts.
+ * `ctx.transact(work)` hands `work` a context bound to one transaction, or joins the current one.
+ * The embedded database has one connection, so the outer context hangs inside a transaction.
+ */
+export function createContext(parts) {
+  const root = {
+    ...parts,
+    afterCommit: (action) => void action(),
+    async transact(work) {
+      const followUps = [];
+      const result = await root.db.transaction().execute((db) => {
+        const bound = {
+          ...root,
+          db,
+          afterCommit: (action) => void followUps.push(action),
+          transact: (joined) => joined(bound),
+        };
+        return work(bound);
+      });
+      for (const action of followUps) action();
+      return result;
+    },
+  };
+  return root;
+}

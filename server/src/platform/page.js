@@ -1,0 +1,60 @@
+// The server's own HTML pages. Every interpolated value is escaped unless it is itself markup.
+import escapeHtml from "escape-html";
+import { colours, radii, softShadow } from "@portal/domain/look";
+
+class Markup {
+  constructor(text) {
+    this.toString = () => text;
+  }
+}
+
+function render(value) {
+  if (Array.isArray(value)) return value.map(render).join("");
+  if (value instanceof Markup) return String(value);
+  return value === null || value === undefined || value === false ? "" : escapeHtml(value);
+}
+
+export const html = (strings, ...values) =>
+  new Markup(String.raw({ raw: strings }, ...values.map(render)));
+
+export const pageHeaders = { "content-type": "text/html; charset=utf-8" };
+
+const THEME = new Markup(
+  [
+    ...Object.entries(colours).map(([name, value]) => `--${name}:${value}`),
+    ...Object.entries(radii).map(([name, value]) => `--radius-${name}:${value}px`),
+    `--shadow:${softShadow}`,
+  ].join(";"),
+);
+
+/** `head` adds a page's own stylesheet or script from `server/public`, served at `/assets/`. */
+export const page = (ctx, { title, body, head }) =>
+  html`<!doctype html>
+    <html lang="en-IN" style="${THEME}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${title}</title>
+        <link rel="icon" href="/assets/icon.svg" />
+        <link rel="stylesheet" href="/assets/page.css" />
+        ${head}
+      </head>
+      <body>
+        ${ctx.config.isDemo && html`<header class="demo">Demo: made-up data, no real money</header>`}
+        <main>${body}</main>
+      </body>
+    </html>`;
+
+/** Label and value rows. Rows with no value are left out. */
+export const factList = (facts) =>
+  html`<dl>
+    ${Object.entries(facts).map(
+      ([label, value]) =>
+        value &&
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
+    )}
+  </dl>`;

@@ -1,0 +1,22 @@
+// Values that live in the database, as JSON under a key.
+
+export async function readSetting(ctx, key) {
+  const query = ctx.db.selectFrom("settings").select("value").where("key", "=", key);
+  return (await query.executeTakeFirst())?.value;
+}
+
+const insert = (ctx, key, value) =>
+  ctx.db.insertInto("settings").values({ key, value: JSON.stringify(value) });
+
+export const writeSetting = (ctx, key, value) =>
+  insert(ctx, key, value)
+    .onConflict((conflict) => conflict.column("key").doUpdateSet({ value: JSON.stringify(value) }))
+    .execute();
+
+/** Stores `value` unless the key has one, and returns the one that stands. */
+export async function fixSetting(ctx, key, value) {
+  await insert(ctx, key, value)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return readSetting(ctx, key);
+}

@@ -1,0 +1,44 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { LAKH, RUPEE } from "#test/maker";
+import { portalForTests } from "#test/portal";
+
+const portal = await portalForTests({ isSeeded: true });
+
+async function accountOf(phone) {
+  const { demoCode: code } = await portal.nobody.post("/auth/otp/request", { phone });
+  const { accessToken } = await portal.nobody.post("/auth/otp/verify", { phone, code });
+  const get = (path) =>
+    portal.nobody.get(path, undefined, { authorization: `Bearer ${accessToken}` });
+  return { ...(await get("/me")), get };
+}
+
+test("the demo's buyer has ₹40,000 paid of a ₹1,00,000 instalment, and nothing pending", async () => {
+  const { units, get } = await accountOf("9000000001");
+  const { items } = await get(`/units/${units[0].id}/instalments`);
+  const partPaid = items.filter(({ status }) => status === "partPaid");
+  assert.deepEqual(
+    partPaid.map(({ amount, paidAmount }) => [amount, paidAmount]),
+    [[LAKH, 40_000 * RUPEE]],
+  );
+  assert.ok(items.every(({ pendingPaymentId }) => pendingPaymentId === null));
+  assert.deepEqual((await accountOf("9000000002")).units, units);
+});
+
+test("the demo's resident, tenant and guard share a project", async () => {
+  const [resident, guard, tenant] = await Promise.all(
+    ["9000000003", "9000000004", "9000000005"].map(accountOf),
+  );
+  assert.deepEqual(
+    resident.units.map(({ role }) => role),
+    ["resident", "buyer"],
+  );
+  assert.deepEqual(tenant.units, [{ ...resident.units[0], relation: "occupant" }]);
+  assert.equal(guard.user.guardProject.id, resident.units[0].projectId);
+});
+
+test("every staff list answers with the sample data in it", async () => {
+  const lists = portal.ctx.parts.routes.filter(({ summary }) => /^List .* records$/.test(summary));
+  assert.ok(lists.length > 5);
+  for (const { url } of lists) assert.ok(Array.isArray((await portal.staff().get(url)).items), url);
+});

@@ -1,0 +1,84 @@
+import { DAY, HOUR, MINUTE } from "@portal/domain/dates";
+import { startSession } from "#modules/signIn/service";
+import { createStaff, startStaffSession } from "#modules/staff/service";
+import { readConfig } from "../../src/config.js";
+import { DEMO_PASSWORD } from "../../src/demo/accounts.js";
+import { openDemo } from "../../src/demo/index.js";
+import { seedOnce } from "../../src/demo/seed.js";
+import { createClient } from "./client.js";
+import { createStorage } from "./database.js";
+import { createMaker } from "./maker.js";
+
+/** Remakes `make()` when the test has moved the clock far enough for a sign-in to lapse. */
+function keptFresh(clock, lifetime, make) {
+  let [madeAt, made] = [-DAY, null];
+  return () => {
+    if (Math.abs(clock.now() - madeAt) > lifetime) [madeAt, made] = [clock.now(), make()];
+    return made;
+  };
+}
+
+/**
+ * The real server in demo mode, on a fresh database and a free port.
+ * Jobs wait for `portal.work()` unless `isWorking`. `isSeeded` adds the demo's sample data.
+ */
+export async function startPortal({ isSeeded, isWorking, config: overrides } = {}) {
+  const storage = await createStorage();
+  const environment = {
+    PORT: "0",
+    DATA_DIR: storage.dataDir,
+    DATABASE_URL: storage.url,
+    LOG_LEVEL: "error",
+  };
+  const opened = await openDemo({ ...readConfig("demo", environment), ...overrides });
+  const { ctx } = opened;
+  if (isSeeded) await seedOnce(ctx);
+  const url = await opened.listen();
+  if (isWorking) opened.startWork();
+
+  const staffClients = new Map();
+
+  function staffClient(role) {
+    const email = `${role}@test.example`;
+    const account = createStaff(ctx, {
+      role,
+      email,
+      name: `Test ${role}`,
+      password: DEMO_PASSWORD,
+    });
+    const headers = keptFresh(ctx.clock, 6 * HOUR, async () => {
+      const { token, csrfToken } = await startStaffSession(ctx, (await account).id);
+      return { cookie: `staff_session=${token}`, "x-csrf-token": csrfToken };
+    });
+    return { ...createClient(url, headers), email, password: DEMO_PASSWORD, account };
+  }
+
+  const portal = {
+    url,
+    ctx,
+    clock: ctx.clock,
+    nobody: createClient(url),
+
+    /** A client signed in as staff with this role. */
+    staff(role = "admin") {
+      if (!staffClients.has(role)) staffClients.set(role, staffClient(role));
+      return staffClients.get(role);
+    },
+
+    /** The user's row, with the methods of a client signed in as them. */
+    as(user) {
+      const tokens = keptFresh(ctx.clock, 10 * MINUTE, () => startSession(ctx, user.id));
+      const headers = async () => ({ authorization: `Bearer ${(await tokens()).accessToken}` });
+      return { ...user, ...createClient(url, headers), tokens };
+    },
+
+    /** Runs every sweep, and then every queued job. */
+    async work() {
+      await opened.sweeps.runAll();
+      await ctx.jobs.drain(ctx);
+    },
+
+    close: () => opened.close().finally(storage.remove),
+  };
+  return Object.assign(portal, { make: createMaker(portal) });
+}
