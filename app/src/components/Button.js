@@ -1,0 +1,54 @@
+import { colours } from "@portal/domain/look";
+import { LinearGradient } from "expo-linear-gradient";
+import { ActivityIndicator } from "react-native";
+import { FILL_PARENT } from "../constants/layout";
+import AppText from "./AppText";
+import Tappable from "./Tappable";
+
+const LOOKS = {
+  main: { fill: "bg-action", tone: "inverse", colour: colours.page },
+  quiet: { fill: "bg-fill", tone: "ink", colour: colours.ink },
+  danger: { fill: "bg-bad-tint", tone: "bad", colour: colours.bad },
+  link: { fill: "", tone: "action", colour: colours.action },
+};
+const DISABLED = { tone: "neutral", colour: colours.neutral };
+
+const Button = ({
+  label,
+  look = "main",
+  icon: Icon,
+  isBusy,
+  isDisabled,
+  className = "",
+  ...rest
+}) => {
+  const disabledLook = { ...DISABLED, fill: look === "link" ? "" : "bg-hairline" };
+  const { fill, tone, colour } = isDisabled ? disabledLook : LOOKS[look];
+  return (
+    <Tappable
+      isDisabled={Boolean(isDisabled || isBusy)}
+      aria-busy={isBusy}
+      className={`min-h-12 flex-row items-center justify-center gap-2 overflow-hidden rounded-field px-5 py-3 ${fill} ${className}`}
+      {...rest}
+    >
+      {look === "main" && !isDisabled && (
+        <LinearGradient
+          colors={[colours.action, colours["action-end"]]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={{ ...FILL_PARENT, zIndex: -1 }}
+        />
+      )}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colour} />
+      ) : (
+        Icon && <Icon size={20} color={colour} />
+      )}
+      <AppText variant="button" tone={tone} className="shrink text-center">
+        {label}
+      </AppText>
+    </Tappable>
+  );
+};
+
+export default Button;

@@ -1,0 +1,90 @@
+import { colours, radii } from "@portal/domain/look";
+import { Image } from "expo-image";
+import Camera from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Linking, Platform, View } from "react-native";
+import { pickPhotos } from "../services/photoPicking";
+import AppText from "./AppText";
+import Button from "./Button";
+import Callout from "./Callout";
+import IconButton from "./IconButton";
+import Labelled from "./Labelled";
+import Tappable from "./Tappable";
+
+const TILE = { width: 96, height: 96, borderRadius: radii.field };
+const SOURCES = { camera: Camera, gallery: Images };
+
+/** Its value is up to `limit` local addresses. Send them with `uploadPhotos` on submit. */
+const PhotoField = ({ form, name, label, limit }) => {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const [fault, setFault] = useState(null);
+  const room = limit - field.value.length;
+
+  async function add(source) {
+    if (room === 0) return setFault("limit");
+    const { uris, chosen, isDenied } = await pickPhotos(source, room).catch(() => ({}));
+    if (!uris) return setFault(isDenied ? source : "unreadable");
+    field.onChange([...field.value, ...uris]);
+    return setFault(chosen > room ? "limit" : null);
+  }
+
+  function remove(index) {
+    setFault(null);
+    field.onChange(field.value.filter((uri, at) => at !== index));
+  }
+
+  const isDenied = fault in SOURCES;
+  const error =
+    fault && !isDenied ? t(`common.photos.${fault}`, { count: limit }) : fieldState.error?.message;
+  return (
+    <Labelled label={limit > 1 ? `${label} (${field.value.length}/${limit})` : label} error={error}>
+      <View className="flex-row flex-wrap gap-3">
+        {field.value.map((uri, index) => (
+          <View key={index}>
+            <Image
+              source={{ uri }}
+              style={TILE}
+              alt={t("common.photos.numbered", { number: index + 1 })}
+            />
+            <View className="absolute -right-2 -top-2">
+              <IconButton
+                isRaised
+                icon={X}
+                label={t("common.photos.remove", { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            </View>
+          </View>
+        ))}
+        {Object.entries(SOURCES).map(([source, Icon]) => (
+          <Tappable
+            key={source}
+            onPress={() => add(source)}
+            className="min-h-24 min-w-24 items-center justify-center gap-1 rounded-field bg-fill p-2"
+          >
+            <Icon size={24} color={colours.ink} strokeWidth={1.5} />
+            <AppText>{t(`common.photos.${source}`)}</AppText>
+          </Tappable>
+        ))}
+      </View>
+      {isDenied && (
+        <Callout tone="warn" text={t(`common.photos.denied.${fault}`)}>
+          {Platform.OS !== "web" && (
+            <Button
+              look="link"
+              label={t("common.openSettings")}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
+        </Callout>
+      )}
+    </Labelled>
+  );
+};
+
+export default PhotoField;

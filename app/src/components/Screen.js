@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AboveKeyboard from "./AboveKeyboard";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+import StickyBar from "./StickyBar";
+import UnitSwitcher from "./UnitSwitcher";
+
+/** A tab gets a large title and the unit switcher. Any other screen gets a back button. */
+const Screen = ({ title, actions, footer, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const heading = (
+    <AppText
+      role="heading"
+      variant={isTab ? "title" : "header"}
+      numberOfLines={2}
+      className="flex-1"
+    >
+      {title}
+    </AppText>
+  );
+
+  return (
+    <View className="flex-1 bg-page">
+      {isTab ? (
+        <View className="px-5 pt-3">
+          <View className="min-h-11 flex-row items-center gap-2">
+            {heading}
+            {actions}
+          </View>
+          <UnitSwitcher />
+        </View>
+      ) : (
+        <View className="min-h-12 flex-row items-center gap-1 border-b border-fill px-2">
+          <IconButton
+            icon={ChevronLeft}
+            label={t("common.back")}
+            onPress={() => navigation.goBack()}
+          />
+          {heading}
+          {actions}
+        </View>
+      )}
+      <AboveKeyboard>
+        <View className="flex-1">{children}</View>
+        {Boolean(footer) && <StickyBar>{footer}</StickyBar>}
+      </AboveKeyboard>
+    </View>
+  );
+};
+
+export default Screen;

@@ -1,0 +1,25 @@
+import { colours, radii } from "@portal/domain/look";
+
+const STYLE = {
+  minHeight: 52,
+  padding: "0 16px",
+  border: `1px solid ${colours.faint}`,
+  borderRadius: radii.field,
+  background: colours.page,
+  color: colours.ink,
+  font: "1rem system-ui, sans-serif",
+};
+
+const WhenPicker = ({ label, mode, min, max, value, onChange }) => (
+  <input
+    type={mode}
+    aria-label={label}
+    min={min}
+    max={max}
+    value={value ?? ""}
+    onChange={(event) => onChange(event.target.value)}
+    style={STYLE}
+  />
+);
+
+export default WhenPicker;

@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+const InsideSheet = createContext(false);
+
+export default InsideSheet;

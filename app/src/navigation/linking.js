@@ -1,0 +1,25 @@
+import { getPathFromState, getStateFromPath } from "@react-navigation/native";
+import { Platform } from "react-native";
+
+const BASE = Platform.OS === "web" && !__DEV__ ? "/app" : "";
+
+const pathsOf = (entries) =>
+  Object.fromEntries(
+    entries.filter(([, { path }]) => path !== undefined).map(([name, { path }]) => [name, path]),
+  );
+
+/** Gives screens addresses, so that a browser's Back, reload and links work. */
+export function linkingFor({ screens, tabs }) {
+  const entries = Object.entries(screens);
+  const inTabs = pathsOf(entries.filter(([name]) => tabs?.[name]));
+  const stacked = pathsOf(entries.filter(([name]) => !tabs?.[name]));
+  return {
+    prefixes: ["residentialportal://"],
+    config: {
+      initialRouteName: tabs ? "Tabs" : entries[0][0],
+      screens: { ...(tabs && { Tabs: { screens: inTabs } }), ...stacked },
+    },
+    getStateFromPath: (path, config) => getStateFromPath(path.slice(BASE.length), config),
+    getPathFromState: (state, config) => BASE + getPathFromState(state, config),
+  };
+}

@@ -1,0 +1,3 @@
+import ViewerScreen from "./ViewerScreen";
+
+export default { screens: { Viewer: { component: ViewerScreen, path: "view" } } };

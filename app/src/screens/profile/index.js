@@ -1,0 +1,3 @@
+import ProfileScreen from "./ProfileScreen";
+
+export default { screens: { Profile: { component: ProfileScreen, path: "profile" } } };

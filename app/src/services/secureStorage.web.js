@@ -1,0 +1,1 @@
+export { deviceStorage as secureStorage } from "./deviceStorage";

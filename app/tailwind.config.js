@@ -1,0 +1,26 @@
+const { colours, radii } = require("../domain/src/look.js");
+
+const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+
+module.exports = {
+  content: ["./App.js", "./src/**/*.js"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    extend: {
+      colors: colours,
+      borderRadius: Object.fromEntries(
+        Object.entries(radii).map(([name, size]) => [name, `${size}px`]),
+      ),
+      fontSize: {
+        title: type(28, 34),
+        amount: type(24, 30),
+        section: type(20, 26),
+        header: type(17, 22),
+        row: type(16, 22),
+        body: type(14, 20),
+        detail: type(12, 16),
+      },
+    },
+  },
+};
