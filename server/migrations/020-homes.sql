@@ -46,6 +46,8 @@ create table bookings (
   price bigint not null check (price >= 0), -- before GST
   gst_rate integer not null check (gst_rate between 0 and 2800), -- basis points
   booked_on date not null,
+  agreement_registered_on date,
+  possession_offered_on date,
   handover_date date,
   ended_at timestamptz,
   end_reason text,
