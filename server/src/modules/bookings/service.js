@@ -1,7 +1,8 @@
 import { sql } from "kysely";
+import { fieldProblem } from "@portal/domain/problems";
 import { unitLabelSql } from "#modules/homes/service";
 import { announce } from "#modules/notifications/service";
-import { firstOrNotFound, insertRow, insertRows, rowById } from "#platform/queries";
+import { firstOrNotFound, insertRows, isAmong, rowById } from "#platform/queries";
 
 const ownerNamesSql = sql`array(
   select users.name from members join users on users.id = members.user_id
@@ -34,11 +35,60 @@ export const bookingParticulars = (ctx, bookingId) =>
       .where("bookings.id", "=", bookingId),
   );
 
-export async function createBooking(ctx, { ownerIds, ...terms }) {
-  const { projectId } = await rowById(ctx, "units", terms.unitId);
-  const booking = await insertRow(ctx, "bookings", { ...terms, projectId });
-  const owner = (userId) => ({ bookingId: booking.id, userId, relation: "owner" });
-  await insertRows(ctx, "members", [...new Set(ownerIds)].map(owner));
-  await announce(ctx, { bookingIds: [booking.id] });
-  return booking;
+/** Guards see every home's visitors, so a guard's number never belongs to a home. */
+export async function refuseNonCustomers(ctx, userIds, field) {
+  const outsider = await ctx.db
+    .selectFrom("users")
+    .select(["name", "guardProjectId"])
+    .where(isAmong("id", userIds))
+    .where((user) =>
+      user.or([user("guardProjectId", "is not", null), user("erasedAt", "is not", null)]),
+    )
+    .executeTakeFirst();
+  if (!outsider) return;
+  throw fieldProblem(
+    field,
+    outsider.guardProjectId
+      ? `This number belongs to ${outsider.name}, a guard, and cannot be added to a home`
+      : "This person's data has been erased",
+  );
+}
+
+/**
+ * Each is `{unitId, ownerIds, price, gstRate, bookedOn}` with any other column of `bookings`.
+ * Gives `{id, unitId, projectId}` for each, in order. It adds no instalments.
+ */
+export async function createBookings(ctx, entries) {
+  const units = await ctx.db
+    .selectFrom("units")
+    .select(["id", "projectId"])
+    .where(
+      isAmong(
+        "id",
+        entries.map((entry) => entry.unitId),
+      ),
+    )
+    .execute();
+  const projectIds = new Map(units.map((unit) => [unit.id, unit.projectId]));
+  const rows = entries.map(({ ownerIds: _, ...terms }) => {
+    if (!projectIds.has(terms.unitId)) throw fieldProblem("unitId", "This unit does not exist");
+    return { ...terms, projectId: projectIds.get(terms.unitId) };
+  });
+  await refuseNonCustomers(
+    ctx,
+    entries.flatMap((entry) => entry.ownerIds),
+    "owners",
+  );
+  const bookings = await insertRows(ctx, "bookings", rows, ["id", "unitId", "projectId"]);
+  const owners = bookings.flatMap(({ id: bookingId }, at) =>
+    [...new Set(entries[at].ownerIds)].map((userId) => ({ bookingId, userId, relation: "owner" })),
+  );
+  await insertRows(ctx, "members", owners);
+  await announce(ctx, { bookingIds: bookings.map((booking) => booking.id) });
+  return bookings;
+}
+
+export async function createBooking(ctx, entry) {
+  const [{ id }] = await createBookings(ctx, [entry]);
+  return rowById(ctx, "bookings", id);
 }
