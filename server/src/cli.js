@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { program } from "commander";
+import { Argument, program } from "commander";
 
 // Each command loads only what it needs.
 const run =
@@ -15,6 +15,13 @@ program
   .action(run("demo"));
 
 program.command("serve").description("run for real, on PostgreSQL").action(run("serve"));
+
+program
+  .command("check")
+  .description("check a sheet before importing it, and change nothing")
+  .addArgument(new Argument("<kind>").choices(["bookings", "payments", "bills", "statement"]))
+  .argument("<file>")
+  .action(run("check"));
 
 await program.parseAsync().catch((error) => {
   console.error(error.message);

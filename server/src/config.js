@@ -30,6 +30,8 @@ const live = common.extend({
   SMS_BODY: z.string().default('{"to":"{{phone}}","text":"{{message}}"}'),
   GATEWAY_URL: origin.optional(),
   GATEWAY_SECRET: z.string().optional(),
+  PUSH_RELAY_URL: url.optional(),
+  PUSH_RELAY_SECRET: z.string().optional(),
 });
 
 /** Settings for `mode`, "demo" or "live". Throws a message that names each bad setting. */
@@ -50,5 +52,6 @@ export function readConfig(mode, environment = process.env) {
     secret: env.SECRET,
     sms: env.SMS_URL && { url: env.SMS_URL, headers: env.SMS_HEADERS, body: env.SMS_BODY },
     gateway: env.GATEWAY_URL && { url: env.GATEWAY_URL, secret: env.GATEWAY_SECRET },
+    pushRelay: env.PUSH_RELAY_URL && { url: env.PUSH_RELAY_URL, secret: env.PUSH_RELAY_SECRET },
   };
 }

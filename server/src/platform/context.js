@@ -22,5 +22,5 @@ export function createContext(parts) {
       return result;
     },
   };
-  return root;
+  return Object.assign(root, { root });
 }
