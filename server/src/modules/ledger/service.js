@@ -5,7 +5,8 @@ import { rebalance } from "@portal/domain/allocation";
 import { financialYear } from "@portal/domain/dates";
 import { rupees, sumOf } from "@portal/domain/money";
 import { Problem } from "@portal/domain/problems";
-import { groupBy, insertRows, isAmong } from "#platform/queries";
+import { loadRows } from "#platform/bulk";
+import { groupBy, isAmong } from "#platform/queries";
 
 export const lockBookings = (ctx, bookingIds) =>
   ctx.db
@@ -34,7 +35,8 @@ export async function loadAccounts(ctx, bookingIds, kind) {
     standingPayments(ctx, kind)
       .select(["id", "bookingId", "amount", "targetId", "receivedOn"])
       .orderBy("settledAt")
-      .orderBy("receivedOn"),
+      .orderBy("receivedOn")
+      .orderBy("id"),
     "payments",
   );
   const allocations = await byBooking(
@@ -85,7 +87,7 @@ export async function rebalanceAccounts(ctx, bookingIds, kind) {
     changedDues.push(...result.dues.filter(hasChanged));
     return result;
   });
-  await insertRows(ctx, "allocations", rows);
+  await loadRows(ctx, "allocations", rows);
   if (changedDues.length > 0) await savePaidFigures(ctx, changedDues);
   return results;
 }

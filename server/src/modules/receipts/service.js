@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { dayInIndia } from "@portal/domain/dates";
+import { dayInIndia, financialYear } from "@portal/domain/dates";
 import { gstSplit } from "@portal/domain/money";
 import { receiptNumber } from "@portal/domain/receipts";
-import { bookingParticulars } from "#modules/bookings/service";
+import { bookingParticulars, describedBookings } from "#modules/bookings/service";
 import { developerOf } from "#modules/developer/service";
 import { promisePdfs } from "#modules/files/service";
 import { nextSerial } from "#modules/ledger/service";
+import { loadRows } from "#platform/bulk";
 import { originOf } from "#platform/origin";
-import { insertRow } from "#platform/queries";
+import { insertRow, isAmong } from "#platform/queries";
 import { randomToken } from "#platform/tokens";
 
 /** Everything that the receipt prints, copied now so that later edits never change it. */
@@ -29,41 +30,75 @@ function contentsOf({ payment, booking, developer, lines }) {
   };
 }
 
+/** A receipt's row, and the promise of its PDF. */
+function drafted(subject, { number, serial, issuedAt }) {
+  const { id: paymentId, bookingId, targetType } = subject.payment;
+  const id = randomUUID();
+  return {
+    row: {
+      id,
+      paymentId,
+      bookingId,
+      projectId: subject.booking.projectId,
+      number,
+      financialYear: financialYear(dayInIndia(issuedAt)),
+      serial,
+      contents: contentsOf(subject),
+      checkToken: randomToken(16),
+      issuedAt,
+    },
+    pdf: {
+      name: `Receipt ${number}`,
+      recipe: { maker: "receipt", id },
+      audience: targetType === "instalment" ? "owners" : "members",
+      bookingId,
+    },
+  };
+}
+
+// An imported receipt may hold a number of this very series, which then carries on after it.
+async function nextNumber(ctx, { projectId, receiptPrefix }, day) {
+  for (;;) {
+    const { year, serial } = await nextSerial(ctx, projectId, "receipt", day);
+    const number = receiptNumber(receiptPrefix, year, serial);
+    const holder = await ctx.db
+      .selectFrom("receipts")
+      .select("id")
+      .where((row) => row.and({ projectId, number }))
+      .executeTakeFirst();
+    if (!holder) return { number, serial };
+  }
+}
+
 /** Numbers the receipt of a payment that has just succeeded. `lines` are `{dueId, label, amount}`. */
 export async function issueReceipt(ctx, payment, lines) {
   const booking = await bookingParticulars(ctx, payment.bookingId);
   const developer = await developerOf(ctx);
-  const { bookingId } = payment;
-  const [id, checkToken, issuedAt] = [randomUUID(), randomToken(16), ctx.clock.now()];
+  const issuedAt = ctx.clock.now();
+  const numbering = await nextNumber(ctx, booking, dayInIndia(issuedAt));
+  const { row, pdf } = drafted({ payment, booking, developer, lines }, { ...numbering, issuedAt });
+  const [fileId] = await promisePdfs(ctx, [pdf]);
+  return insertRow(ctx, "receipts", { ...row, fileId });
+}
 
-  const { year, serial } = await nextSerial(
-    ctx,
-    booking.projectId,
-    "receipt",
-    dayInIndia(issuedAt),
+/** Files receipts issued before the portal, each `{payment, number, lines}`. None is drawn yet. */
+export async function fileEarlierReceipts(ctx, receipts) {
+  const found = await describedBookings(ctx)
+    .select(["projects.reraNumber", "projects.city"])
+    .where(isAmong("bookings.id", [...new Set(receipts.map(({ payment }) => payment.bookingId))]))
+    .execute();
+  const bookings = new Map(found.map((booking) => [booking.id, booking]));
+  const developer = await developerOf(ctx);
+  const drafts = receipts.map(({ payment, number, lines }) =>
+    drafted(
+      { payment, booking: bookings.get(payment.bookingId), developer, lines },
+      { number, serial: null, issuedAt: payment.settledAt },
+    ),
   );
-  const number = receiptNumber(booking.receiptPrefix, year, serial);
-  const [fileId] = await promisePdfs(ctx, [
-    {
-      name: `Receipt ${number}`,
-      recipe: { maker: "receipt", id },
-      audience: payment.targetType === "instalment" ? "owners" : "members",
-      bookingId,
-    },
-  ]);
-  return insertRow(ctx, "receipts", {
-    id,
-    paymentId: payment.id,
-    bookingId,
-    projectId: booking.projectId,
-    number,
-    financialYear: year,
-    serial,
-    contents: contentsOf({ payment, booking, developer, lines }),
-    fileId,
-    checkToken,
-    issuedAt,
-  });
+  const pdfs = drafts.map((draft) => draft.pdf);
+  const fileIds = await promisePdfs(ctx, pdfs, { drawNow: false });
+  const rows = drafts.map(({ row }, at) => ({ ...row, fileId: fileIds[at] }));
+  await loadRows(ctx, "receipts", rows);
 }
 
 export const checkUrlOf = (ctx, receipt) => `${originOf(ctx)}/r/${receipt.checkToken}`;

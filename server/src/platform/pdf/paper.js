@@ -9,6 +9,7 @@ const MARGIN = 48;
 const WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const BOTTOM = PAGE_HEIGHT - 64;
 const GAP = 12;
+const ROOM_FOR_A_START = 64;
 
 export const MUTED = { size: 9, colour: colours["muted-on-fill"] };
 
@@ -71,6 +72,9 @@ export function createPaper(ctx, { title, footer, createdAt }) {
     if (rule) doc.rect(MARGIN, y, WIDTH, 0.5).fill(colours.hairline);
   }
 
+  /** Starts a new page now, rather than strand a title at the foot of this one. */
+  const keepRoom = (height) => void (y = take(height));
+
   const space = (points = 16) => void (y += points);
 
   return {
@@ -79,6 +83,11 @@ export function createPaper(ctx, { title, footer, createdAt }) {
     space,
 
     text: (text, style) => columns([{ lines: [[text, style]] }]),
+
+    heading(text) {
+      keepRoom(ROOM_FOR_A_START + 32);
+      columns([{ lines: [[text, { size: 11, bold: true }]] }], { padding: 4 });
+    },
 
     /** The issuer on the left, and the paper's title with its number and date on the right. */
     letterhead({ name, lines, details }) {
@@ -106,15 +115,23 @@ export function createPaper(ctx, { title, footer, createdAt }) {
       }
     },
 
-    /** `heads` are `{title, share, align}`. A row is its texts, or `{cells, bold}`. */
+    /**
+     * `heads` are `{title, share, align}`. A row is its cells, or `{cells, bold}`.
+     * A cell is a text, or a stack of `[text, style]` lines.
+     */
     table(heads, rows, { size = 10 } = {}) {
       const line = (texts, style, options) =>
         columns(
-          heads.map(({ share, align }, at) => ({ share, align, lines: [[texts[at], style]] })),
+          heads.map(({ share, align }, at) => ({
+            share,
+            align,
+            lines: Array.isArray(texts[at]) ? texts[at] : [[texts[at], style]],
+          })),
           { padding: 5, inset: 10, ...options },
         );
       const titles = heads.map((head) => head.title);
       const drawHead = () => line(titles, { ...MUTED, bold: true }, { fill: colours.fill });
+      keepRoom(ROOM_FOR_A_START);
       drawHead();
       for (const row of rows) {
         line(row.cells ?? row, { size, bold: row.bold }, { rule: true, onNewPage: drawHead });

@@ -1,0 +1,1 @@
+export { addEarlierPayments } from "./earlier.js";
