@@ -7,3 +7,9 @@ export const PHOTO_THUMBNAIL_EDGE = 720;
 export const megabytes = (bytes) => `${Math.round(bytes / MEGABYTE)} MB`;
 
 export const thumbnailUrl = (fileUrl) => `${fileUrl}?size=thumbnail`;
+
+/** Without the characters that a phone, a disk or a ZIP would refuse or misread. */
+export const safeFileName = (name) =>
+  name
+    .replace(/[\\/:*?"<>|#%\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu, "-")
+    .replace(/^[.\s]+/, "");

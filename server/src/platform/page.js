@@ -19,7 +19,8 @@ export const html = (strings, ...values) =>
 
 export const pageHeaders = { "content-type": "text/html; charset=utf-8" };
 
-const THEME = new Markup(
+/** The palette as CSS variables, for the `style` of a page's root. */
+export const THEME = new Markup(
   [
     ...Object.entries(colours).map(([name, value]) => `--${name}:${value}`),
     ...Object.entries(radii).map(([name, value]) => `--radius-${name}:${value}px`),
@@ -27,8 +28,11 @@ const THEME = new Markup(
   ].join(";"),
 );
 
-/** `head` adds a page's own stylesheet or script from `server/public`, served at `/assets/`. */
-export const page = (ctx, { title, body, head }) =>
+/**
+ * `head` adds a page's own stylesheet or script from `server/public`, served at `/assets/`.
+ * A page that `isEmbedded` shows inside the app, which has its own demo banner.
+ */
+export const page = (ctx, { title, body, head, isEmbedded }) =>
   html`<!doctype html>
     <html lang="en-IN" style="${THEME}">
       <head>
@@ -41,7 +45,7 @@ export const page = (ctx, { title, body, head }) =>
         ${head}
       </head>
       <body>
-        ${ctx.config.isDemo && html`<header class="demo">Demo: made-up data, no real money</header>`}
+        ${ctx.config.isDemo && !isEmbedded && html`<header class="demo">Demo: made-up data, no real money</header>`}
         <main>${body}</main>
       </body>
     </html>`;

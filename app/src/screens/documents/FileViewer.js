@@ -6,7 +6,7 @@ import StickyBar from "../../components/StickyBar";
 import WebPage from "../../components/WebPage";
 import useServerData from "../../hooks/useServerData";
 import useWrite from "../../hooks/useWrite";
-import { saveAndShare } from "../../services/downloads";
+import { shareLink } from "../../services/downloads";
 import { http } from "../../services/http";
 
 // A signed link lasts five minutes: it is never stored, and never swapped under the reader.
@@ -16,7 +16,7 @@ const LINK = { meta: { isTransient: true }, gcTime: 0, staleTime: Infinity };
 const FileViewer = ({ fileUrl }) => {
   const { t } = useTranslation();
   const query = useServerData(`${fileUrl}/link`, LINK);
-  const download = useWrite(async () => saveAndShare(await http.get(`${fileUrl}/link`)));
+  const download = useWrite(async () => shareLink(await http.get(`${fileUrl}/link`)));
   return (
     <Loaded query={query} skeleton="photos">
       {({ viewUrl, name }) => (

@@ -1,38 +1,38 @@
-import { allowIf } from "#modules/access/service";
+import { allowIf, isOwner } from "#modules/access/service";
 
-const PURCHASE_AUDIENCES = ["owners", "projectOwners"];
+export const isPurchaseFile = ({ audience }) => ["owners", "projectOwners"].includes(audience);
 
-async function customerMayRead(ctx, userId, file) {
-  const { audience, bookingId, projectId, tower } = file;
-  const isForBooking = ["owners", "members", "gate"].includes(audience);
-  const membership = await ctx.db
-    .selectFrom("memberships")
-    .select("bookingId")
-    .where("userId", "=", userId)
-    .$if(isForBooking, (query) => query.where("bookingId", "=", bookingId))
-    .$if(!isForBooking && audience !== "customers", (query) =>
-      query.where("projectId", "=", projectId),
-    )
-    .$if(Boolean(tower), (query) => query.where("tower", "=", tower))
-    .$if(PURCHASE_AUDIENCES.includes(audience), (query) => query.where("relation", "=", "owner"))
-    .executeTakeFirst();
-  return Boolean(membership);
-}
-
-const guardsProject = (ctx, userId, projectId) =>
-  ctx.db
-    .selectFrom("users")
-    .select("id")
-    .where((user) => user.and({ id: userId, guardProjectId: projectId, disabledAt: null }))
-    .executeTakeFirst();
-
-async function mayRead(ctx, { staffId, role, userId }, file) {
-  if (file.audience === "uploader") return file.uploadedBy === (staffId ?? userId);
-  if (staffId)
-    return role !== "facility" || ![...PURCHASE_AUDIENCES, "staff"].includes(file.audience);
+function isOpenTo(membership, file) {
   if (file.audience === "staff") return false;
-  if (file.audience === "gate" && (await guardsProject(ctx, userId, file.projectId))) return true;
-  return customerMayRead(ctx, userId, file);
+  if (isPurchaseFile(file) && !isOwner(membership)) return false;
+  if (file.tower && file.tower !== membership.tower) return false;
+  if (["owners", "members", "gate"].includes(file.audience)) {
+    return file.bookingId === membership.bookingId;
+  }
+  return file.audience === "customers" || file.projectId === membership.projectId;
 }
 
-export const allowReading = async (ctx, actor, file) => allowIf(await mayRead(ctx, actor, file));
+const staffReader = (role) => (file) =>
+  role !== "facility" || !(isPurchaseFile(file) || file.audience === "staff");
+
+async function personReader(ctx, userId) {
+  const places = await ctx.db
+    .selectFrom("users")
+    .leftJoin("memberships", "memberships.userId", "users.id")
+    .select(["guardProjectId", "disabledAt", "relation", "bookingId", "projectId", "tower"])
+    .where("users.id", "=", userId)
+    .execute();
+  const guards = ({ guardProjectId, disabledAt }, file) =>
+    file.audience === "gate" && guardProjectId && !disabledAt && guardProjectId === file.projectId;
+  return (file) =>
+    places.some((place) => guards(place, file) || (place.bookingId && isOpenTo(place, file)));
+}
+
+/** A function that says whether this caller may read a file right now. */
+export async function readerOf(ctx, { staffId, role, userId }) {
+  const mayRead = staffId ? staffReader(role) : await personReader(ctx, userId);
+  return (file) =>
+    file.audience === "uploader" ? file.uploadedBy === (staffId ?? userId) : mayRead(file);
+}
+
+export const allowReading = async (ctx, actor, file) => allowIf((await readerOf(ctx, actor))(file));

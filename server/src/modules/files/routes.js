@@ -1,11 +1,14 @@
 import * as z from "zod";
 import { HOUR } from "@portal/domain/dates";
-import { userOrStaff } from "#modules/access/service";
+import { fileIdOf, fileUrl } from "@portal/domain/fields";
+import { signedIn, userOrStaff } from "#modules/access/service";
 import { originOf } from "#platform/origin";
-import { rowById } from "#platform/queries";
+import { isAmong, rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { throttle } from "#platform/throttle";
-import { allowReading, fileLinkHolder, receiveUpload, sendFile, signFileLink } from "./service.js";
+import { allowReading, isPurchaseFile, readerOf } from "./audience.js";
+import { fileLinkHolder, signFileLink } from "./links.js";
+import { receiveUpload, sendFile } from "./service.js";
 
 const UPLOADS = { limit: 200, per: HOUR, message: "Too many uploads. Try again in an hour" };
 const FILE = "a PDF or JPEG";
@@ -19,6 +22,15 @@ const fileReader = {
     return { file };
   },
 };
+
+async function noteOpening(ctx, { userId }, file) {
+  if (!userId || !isPurchaseFile(file)) return;
+  await ctx.db
+    .insertInto("fileOpenings")
+    .values({ fileId: file.id, userId, openedAt: ctx.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
 
 export const routes = [
   {
@@ -47,10 +59,11 @@ export const routes = [
     access: fileReader,
     query: z.object({ size: z.enum(["thumbnail"]).optional() }),
     response: FILE,
-    handler({ ctx, file, query, reply }) {
+    async handler({ ctx, actor, file, query, reply }) {
       const isPhoto = Boolean(file.thumbnailKey);
       if (isPhoto)
         reply.headers({ "cache-control": "private, max-age=900", vary: "authorization, cookie" });
+      if (!query.size) await noteOpening(ctx, actor, file);
       return sendFile(ctx, reply, file, query);
     },
   },
@@ -65,9 +78,27 @@ export const routes = [
       viewUrl: shapes.text,
       downloadUrl: shapes.text,
     }),
-    handler({ ctx, actor, file, request }) {
+    async handler({ ctx, actor, file, request }) {
+      await noteOpening(ctx, actor, file);
       const link = `${originOf(ctx, request)}/links/${signFileLink(ctx, actor, file)}`;
       return { ...file, viewUrl: `${link}/view`, downloadUrl: link };
+    },
+  },
+  {
+    method: "POST",
+    url: "/files/review",
+    summary: "Learn which downloaded files may no longer be kept",
+    access: signedIn,
+    body: z.object({ fileUrls: z.array(fileUrl).max(2000) }),
+    response: z.object({ refused: z.array(shapes.text) }),
+    async handler({ ctx, actor, body }) {
+      const files = await ctx.db
+        .selectFrom("files")
+        .selectAll()
+        .where(isAmong("id", body.fileUrls.map(fileIdOf)))
+        .execute();
+      const readable = new Set(files.filter(await readerOf(ctx, actor)).map((file) => file.id));
+      return { refused: body.fileUrls.filter((url) => !readable.has(fileIdOf(url))) };
     },
   },
   {

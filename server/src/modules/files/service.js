@@ -1,23 +1,19 @@
 import { buffer } from "node:stream/consumers";
 import contentDisposition from "content-disposition";
-import { DAY, MINUTE } from "@portal/domain/dates";
+import { sql } from "kysely";
+import { DAY } from "@portal/domain/dates";
 import { fileIdOf, fileUrlOf } from "@portal/domain/fields";
 import { Problem } from "@portal/domain/problems";
-import { megabytes, UPLOAD_LIMITS } from "@portal/domain/uploads";
+import { megabytes, safeFileName, UPLOAD_LIMITS } from "@portal/domain/uploads";
 import { insertRow, insertRows, isAmong, rowById } from "#platform/queries";
-import { allowReading } from "./audience.js";
 import { inspect, PDF } from "./intake.js";
 
-export { allowReading };
-
-const LINK_LIFETIME = 5 * MINUTE;
+export { allowReading } from "./audience.js";
+export { fileLinkHolder, readLink, signFileLink, signLink } from "./links.js";
 
 /** A name that is safe on any phone or disk, with the extension of what we really store. */
 export function fileName(title, mime) {
-  const stem = title
-    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, "")
-    .replace(/[\\/:*?"<>|\p{Cc}\p{Cs}]+/gu, "-")
-    .replace(/^[.\s]+/, "");
+  const stem = safeFileName(title.replace(/\.(pdf|jpe?g|png|webp|heic)$/i, ""));
   return `${[...stem].slice(0, 100).join("").trim() || "file"}.${mime === PDF ? "pdf" : "jpg"}`;
 }
 
@@ -51,13 +47,33 @@ export async function saveUpload(ctx, { bytes: original, name, kind, uploadedBy,
 export const receiveUpload = async (ctx, request, { kind, uploadedBy }) =>
   saveUpload(ctx, { ...(await readUpload(request, UPLOAD_LIMITS[kind])), kind, uploadedBy });
 
-/** Sets who may read these files. `scope` is `{audience, bookingId?, projectId?, tower?}`. */
+/** Sets who may read each file. Each is `{id, audience, bookingId?, projectId?, tower?, name?}`. */
+export const scopeFiles = (ctx, files) =>
+  sql`update files set audience = given.audience, booking_id = given."bookingId",
+      project_id = given."projectId", tower = given.tower, name = coalesce(given.name, files.name)
+    from jsonb_to_recordset(${JSON.stringify(files)}) as given(
+      id uuid, audience text, "bookingId" uuid, "projectId" uuid, tower text, name text)
+    where files.id = given.id`.execute(ctx.db);
+
+/** Gives these files one `scope` of `{audience, bookingId?, projectId?, tower?}`. */
 export const shareFiles = (ctx, fileUrls, scope) =>
-  ctx.db
-    .updateTable("files")
-    .set({ bookingId: null, projectId: null, tower: null, ...scope })
+  scopeFiles(
+    ctx,
+    fileUrls.map((url) => ({ ...scope, id: fileIdOf(url) })),
+  );
+
+/** Locks the caller's unattached uploads. Anything else is refused. */
+export async function ownUploads(ctx, actor, fileUrls) {
+  const own = await ctx.db
+    .selectFrom("files")
+    .select(["id", "mime"])
     .where(isAmong("id", fileUrls.map(fileIdOf)))
+    .where((file) => file.and({ audience: "uploader", uploadedBy: actor.staffId ?? actor.userId }))
+    .forUpdate()
     .execute();
+  if (own.length < fileUrls.length) throw new Problem("forbidden", "Upload the file again");
+  return own;
+}
 
 /**
  * Gives the caller's fresh uploads to a record's audience. A URL that is not one of them is
@@ -65,14 +81,7 @@ export const shareFiles = (ctx, fileUrls, scope) =>
  */
 export async function attachFiles(ctx, actor, fileUrls, scope, { kept = [], photosOnly } = {}) {
   const added = [...new Set(fileUrls)].filter((url) => !kept.includes(url));
-  const own = await ctx.db
-    .selectFrom("files")
-    .select("mime")
-    .where(isAmong("id", added.map(fileIdOf)))
-    .where((file) => file.and({ audience: "uploader", uploadedBy: actor.staffId ?? actor.userId }))
-    .forUpdate()
-    .execute();
-  if (own.length < added.length) throw new Problem("forbidden", "Upload the file again");
+  const own = await ownUploads(ctx, actor, added);
   if (photosOnly && own.some((file) => file.mime === PDF)) {
     throw new Problem("wrong_file_type", "Use a JPEG, PNG or WebP photo");
   }
@@ -120,21 +129,6 @@ export async function sendFile(ctx, reply, stored, { size, disposition = "inline
   if (key === file.key) reply.header("content-length", file.size);
   return stream;
 }
-
-export const signFileLink = (ctx, { userId, sessionId, staffId, role }, file) =>
-  ctx.tokens.sign("file", { fileId: file.id, userId, sessionId, staffId, role }, LINK_LIFETIME);
-
-/** A signed link gives `file`, and only while the person who asked for it may still read it. */
-export const fileLinkHolder = {
-  name: "holder of a signed file link",
-  async authorize({ ctx, params }) {
-    const claims = ctx.tokens.read("file", params.token);
-    if (!claims) throw new Problem("link_expired");
-    const file = await rowById(ctx, "files", claims.fileId);
-    await allowReading(ctx, claims, file);
-    return { file };
-  },
-};
 
 /** Removes files, with their bytes, once the transaction commits. */
 export async function deleteFiles(ctx, fileUrls) {

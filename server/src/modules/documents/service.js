@@ -1,0 +1,99 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { DAY } from "@portal/domain/dates";
+import { DOCUMENT_GROUPS, DOCUMENT_TYPES, PAPERS, typeOfGroup } from "@portal/domain/documents";
+import { fileUrlOf } from "@portal/domain/fields";
+import { scopeFiles } from "#modules/files/service";
+import { insertRows } from "#platform/queries";
+import * as shapes from "#platform/shapes";
+
+const NEW_FOR = 30 * DAY;
+
+export const documentShape = z.object({
+  id: shapes.id,
+  unitId: shapes.id.optional(),
+  type: z.enum(DOCUMENT_TYPES),
+  group: z.enum(Object.keys(DOCUMENT_GROUPS)),
+  paper: shapes.text,
+  title: shapes.text,
+  fileUrl: shapes.text,
+  uploadedAt: shapes.instant,
+  isNew: shapes.flag,
+  dueId: shapes.id.nullish(),
+  milestoneId: shapes.id.nullish(),
+});
+
+/** Who reads a document's file. */
+export const scopeOf = ({ bookingId, projectId, tower }) =>
+  bookingId ? { audience: "owners", bookingId } : { audience: "projectOwners", projectId, tower };
+
+/**
+ * Files `{bookingId?, projectId, tower?, paper, title, fileId, dueId?, milestoneId?, uploadedBy?}`
+ * and opens each file to its owners. It notifies nobody. Returns `[{id}]` in order.
+ */
+export async function fileDocuments(ctx, documents) {
+  const rows = documents.map((document) => ({
+    bookingId: document.bookingId ?? null,
+    projectId: document.projectId,
+    tower: (!document.bookingId && document.tower) || null,
+    paper: document.paper,
+    title: document.title,
+    fileId: document.fileId,
+    dueId: document.dueId ?? null,
+    milestoneId: document.milestoneId ?? null,
+    uploadedBy: document.uploadedBy ?? null,
+    uploadedAt: ctx.clock.now(),
+  }));
+  await scopeFiles(
+    ctx,
+    rows.map((row) => ({ id: row.fileId, ...scopeOf(row) })),
+  );
+  return insertRows(ctx, "documents", rows);
+}
+
+const isNewSql = (ctx, userId) =>
+  sql`paper.uploaded_at > ${ctx.clock.after(-NEW_FOR)} and not exists (
+    select from file_openings where file_id = paper.file_id and user_id = ${userId ?? null})`;
+
+async function listed(ctx, booking, papers) {
+  const rows = await ctx.db
+    .selectFrom(papers.as("paper"))
+    .innerJoin("files", "files.id", "paper.fileId")
+    .selectAll("paper")
+    .select(["files.mime", isNewSql(ctx, booking.userId).as("isNew")])
+    .where("paper.bookingId", "=", booking.bookingId ?? booking.id)
+    .orderBy("uploadedAt", "desc")
+    .orderBy("title", "desc")
+    .execute();
+  return rows.map((row) => {
+    const group = PAPERS[row.paper]?.group ?? "receipt";
+    const fileUrl = fileUrlOf(row.fileId);
+    return { ...row, unitId: booking.unitId, group, type: typeOfGroup(group), fileUrl };
+  });
+}
+
+/** What a booking's owners see now, newest first, without receipts. `booking` may be a membership. */
+export const documentsOf = (ctx, booking) =>
+  listed(ctx, booking, ctx.db.selectFrom("bookingDocuments").selectAll());
+
+/** The purchase's receipts, in the shape of documents. */
+export const receiptsAsDocuments = (ctx, booking) =>
+  listed(
+    ctx,
+    booking,
+    ctx.db
+      .selectFrom("receipts")
+      .innerJoin("payments", "payments.id", "receipts.paymentId")
+      .select([
+        "receipts.id",
+        "receipts.bookingId",
+        "receipts.fileId",
+        "receipts.paymentId",
+        "receipts.issuedAt as uploadedAt",
+        "payments.amount",
+        "payments.reversedAt",
+        sql.lit("receipt").as("paper"),
+        sql`'Receipt ' || receipts.number`.as("title"),
+      ])
+      .where("targetType", "=", "instalment"),
+  );
