@@ -33,7 +33,7 @@ const PaymentScreen = ({ navigation, route: { params } }) => {
         <EmptyState
           icon={CircleX}
           colour={colours.bad}
-          title={t("payments.failed")}
+          title={t("payments.stage.declined.title")}
           hint={payment.failureReason}
         >
           {done}
@@ -44,8 +44,8 @@ const PaymentScreen = ({ navigation, route: { params } }) => {
       <EmptyState
         icon={CircleCheck}
         colour={colours.accent}
-        title={t("payments.received", { amount: rupees(payment.amount) })}
-        hint={t("payments.receivedHint")}
+        title={t("payments.stage.succeeded.title", { amount: rupees(payment.amount) })}
+        hint={t("payments.stage.succeeded.text")}
       >
         <Button
           label={t("payments.viewReceipt")}

@@ -1,7 +1,7 @@
+import * as z from "zod";
 import { isOwner, unitOwner } from "#modules/access/service";
 import * as shapes from "#platform/shapes";
-import * as z from "zod";
-import { scheduleOf } from "./service.js";
+import { nextInstalment, ownersSchedule } from "./schedule.js";
 import { instalmentShape, summaryShape } from "./shapes.js";
 
 export const routes = [
@@ -11,7 +11,7 @@ export const routes = [
     summary: "List a unit's instalments",
     access: unitOwner,
     response: shapes.listOf(instalmentShape, { summary: summaryShape }),
-    handler: ({ ctx, booking }) => scheduleOf(ctx, booking),
+    handler: ({ ctx, booking }) => ownersSchedule(ctx, booking),
   },
 ];
 
@@ -20,8 +20,8 @@ export const homeCards = {
     when: isOwner,
     shape: z.object({ next: instalmentShape.nullable(), summary: summaryShape }),
     async load({ ctx, booking }) {
-      const { items, summary } = await scheduleOf(ctx, booking);
-      return { next: items.find((item) => item.outstanding > 0) ?? null, summary };
+      const { items, summary } = await ownersSchedule(ctx, booking);
+      return { next: nextInstalment(items), summary };
     },
   },
 };

@@ -19,6 +19,19 @@ export const instalmentShape = instalmentCore.extend({
   unitId: shapes.id,
   expectedDate: shapes.day.nullable(),
   pendingPaymentId: shapes.id.nullable(),
+  rejectedPaymentId: shapes.id.nullable(),
+  gstRate: shapes.count,
+  gst: shapes.paise,
+  tds: z
+    .object({
+      rate: shapes.count,
+      amount: shapes.paise,
+      credited: shapes.paise,
+      inReview: shapes.paise,
+      toDeveloper: shapes.paise.meta({ description: "Paise still owed to the developer" }),
+      toTaxOffice: shapes.paise.meta({ description: "Paise still owed as TDS" }),
+    })
+    .optional(),
 });
 
 export const summaryShape = z.object({
@@ -26,4 +39,5 @@ export const summaryShape = z.object({
   paid: shapes.paise,
   outstanding: shapes.paise,
   overdue: shapes.paise,
+  credit: shapes.paise,
 });

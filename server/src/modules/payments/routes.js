@@ -1,45 +1,55 @@
 import * as z from "zod";
-import { MINUTE } from "@portal/domain/dates";
-import { DUE_KINDS } from "@portal/domain/dues";
+import { DUE_KINDS, outstandingOn } from "@portal/domain/dues";
 import { choice, id, text } from "@portal/domain/fields";
-import { isConfirming, PAYMENT_STATUSES, paymentInput } from "@portal/domain/payments";
-import { mayHandle, memberOfRecord, staffWith, unitMember } from "#modules/access/service";
+import { HANDOFF_LIFETIME, paymentInput } from "@portal/domain/payments";
+import { allowIf, mayHandle, memberOfRecord, unitMember } from "#modules/access/service";
 import { originOf } from "#platform/origin";
-import { resourceRoutes } from "#platform/resource";
+import { newestFirst, pageQuery } from "#platform/paging";
 import * as shapes from "#platform/shapes";
+import { withdrawPayment } from "./claims.js";
+import { paymentCore, presentPayment } from "./shapes.js";
 import { startPayment } from "./starting.js";
 
-const HANDOFF_LIFETIME = 30 * MINUTE;
-
-const paymentCore = z.object({
-  id: shapes.id,
-  targetType: z.enum(DUE_KINDS),
-  targetId: shapes.id.nullable(),
-  amount: shapes.paise,
-  status: z.enum(PAYMENT_STATUSES),
-  isConfirming: shapes.flag,
-  reference: shapes.text,
-  providerRef: shapes.text.nullable(),
-  method: shapes.text.nullable(),
-  failure: shapes.text.nullable(),
-  failureReason: shapes.text.nullable(),
-  createdAt: shapes.instant,
+const paymentShape = paymentCore.extend({
+  unitId: shapes.id,
+  isMine: shapes.flag,
+  handoffUrl: shapes.text.nullable(),
+  target: z
+    .object({
+      id: shapes.id,
+      label: shapes.text,
+      outstanding: shapes.paise,
+      pendingPaymentId: shapes.id.nullable(),
+    })
+    .optional(),
 });
 
-const paymentShape = paymentCore.extend({ unitId: shapes.id, handoffUrl: shapes.text.nullable() });
+const isPayer = (booking, payment) => payment.createdBy === booking.userId;
 
-const present = (payment, ctx) => ({
-  ...payment,
-  isConfirming: isConfirming(payment, ctx.clock.now()),
-});
+async function targetOf(ctx, { targetId }) {
+  if (!targetId) return undefined;
+  const due = await ctx.db
+    .selectFrom("dues")
+    .leftJoin("payments", (join) =>
+      join.onRef("payments.targetId", "=", "dues.id").on("payments.status", "=", "pending"),
+    )
+    .selectAll("dues")
+    .select("payments.id as pendingPaymentId")
+    .where("dues.id", "=", targetId)
+    .executeTakeFirst();
+  return { ...due, outstanding: outstandingOn(due, ctx.clock.today()) };
+}
 
-function forCustomer({ ctx, request, booking }, payment) {
+// Only the payer gets the link, so that two members never send the same payment.
+async function forCustomer({ ctx, request, booking }, payment) {
+  const isMine = isPayer(booking, payment);
   const claims = { paymentId: payment.id, userId: booking.userId };
   const handoffUrl =
-    payment.status === "pending"
+    isMine && payment.status === "pending"
       ? `${originOf(ctx, request)}/pay/${ctx.tokens.sign("handoff", claims, HANDOFF_LIFETIME)}`
       : null;
-  return { ...present(payment, ctx), unitId: booking.unitId, handoffUrl };
+  const target = await targetOf(ctx, payment);
+  return { ...presentPayment(payment, ctx), unitId: booking.unitId, isMine, handoffUrl, target };
 }
 
 export const routes = [
@@ -68,16 +78,36 @@ export const routes = [
     response: paymentShape,
     handler: (call) => forCustomer(call, call.record),
   },
-  ...resourceRoutes({
-    name: "payments",
-    noun: "payment",
-    table: "payments",
-    read: staffWith("accounts"),
-    shape: paymentCore.extend({ bookingId: shapes.id, payerName: shapes.text.nullable() }),
-    computed: ["isConfirming"],
-    present,
-    sort: ["createdAt", "desc"],
-    search: ["reference", "payerName", "bankReference"],
-    filters: { bookingId: id, status: choice(PAYMENT_STATUSES) },
-  }),
+  {
+    method: "POST",
+    url: "/payments/:id/withdraw",
+    summary: "Withdraw a payment that was not sent",
+    access: memberOfRecord(
+      "payments",
+      (booking, payment) => mayHandle(booking, payment.targetType) && isPayer(booking, payment),
+    ),
+    response: paymentShape,
+    handler: async (call) => forCustomer(call, await withdrawPayment(call.ctx, call.record.id)),
+  },
+  {
+    method: "GET",
+    url: "/units/:unitId/payments",
+    summary: "List a unit's payments, failed ones included",
+    access: unitMember,
+    query: pageQuery.extend({
+      kind: choice(DUE_KINDS).default("instalment"),
+      targetId: id.optional(),
+    }),
+    response: shapes.listOf(paymentCore),
+    async handler({ ctx, booking, query }) {
+      allowIf(mayHandle(booking, query.kind));
+      const payments = ctx.db
+        .selectFrom("payments")
+        .selectAll()
+        .where((row) => row.and({ bookingId: booking.bookingId, targetType: query.kind }))
+        .$if(Boolean(query.targetId), (rows) => rows.where("targetId", "=", query.targetId));
+      const page = await newestFirst(payments, "payments.createdAt", query);
+      return { ...page, items: page.items.map((payment) => presentPayment(payment, ctx)) };
+    },
+  },
 ];

@@ -1,3 +1,12 @@
+export {
+  claimPayment,
+  confirmClaim,
+  hasBankReference,
+  noteCheckout,
+  refuseFutureDay,
+  rejectPayment,
+  withdrawPayment,
+} from "./claims.js";
 export { newReference, REFERENCE_PATTERN } from "./reference.js";
 export { failPayment, linesOf, lockPayment, recordPayment, settlePayment } from "./settling.js";
 export { startPayment } from "./starting.js";

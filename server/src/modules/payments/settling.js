@@ -47,8 +47,10 @@ async function credit(ctx, payment) {
 export async function settlePayment(ctx, paymentId, facts) {
   const payment = await lockPayment(ctx, paymentId);
   if (payment.status === "succeeded") return payment;
+  const isOtherAmount = facts.amount !== undefined && facts.amount !== payment.amount;
   const success = {
     status: "succeeded",
+    askedAmount: isOtherAmount ? payment.amount : null,
     settledAt: ctx.clock.now(),
     failure: null,
     failureReason: null,
@@ -77,6 +79,15 @@ export async function recordPayment(ctx, facts) {
 export async function failPayment(ctx, paymentId, failure, failureReason = null) {
   const payment = await lockPayment(ctx, paymentId);
   if (payment.status !== "pending") return payment;
-  await announce(ctx, payersOf(payment.bookingId, payment.targetType));
+  const payers = payersOf(payment.bookingId, payment.targetType);
+  if (failure === "withdrawn") await announce(ctx, payers);
+  else {
+    await notify(ctx, payers, {
+      category: "payments",
+      title: `Payment of ${rupees(payment.amount)} was not completed`,
+      body: failureReason ?? "You can pay again in the app.",
+      link: { screen: "Payment", params: { paymentId } },
+    });
+  }
   return updateRow(ctx, "payments", paymentId, { status: "failed", failure, failureReason });
 }

@@ -1,0 +1,34 @@
+import { MINUTE } from "@portal/domain/dates";
+import { colours } from "@portal/domain/look";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button";
+import Callout from "../../components/Callout";
+import { openScreen } from "../../navigation/openScreen";
+import { headlineOf, nextStepOf } from "./paymentWording";
+import usePayment from "./usePayment";
+
+/** Says why Pay is disabled, or why staff rejected the last payment, and opens that payment. */
+const PendingPayment = ({ paymentId, className }) => {
+  const { t } = useTranslation();
+  const { data: payment } = usePayment(paymentId, MINUTE);
+  const canResume = payment?.isMine && ["started", "checkout"].includes(payment.stage);
+  const headline = payment ? headlineOf(payment) : t("payments.inProgress");
+  return (
+    <Callout
+      tone={payment?.status === "failed" ? "bad" : "warn"}
+      title={payment?.isConfirming ? `${t("common.status.confirming")} · ${headline}` : headline}
+      text={payment && nextStepOf(payment)}
+      className={className}
+    >
+      <Button
+        look="quiet"
+        className="mt-2"
+        style={{ backgroundColor: colours.page }}
+        label={t(canResume ? "payments.resume" : "payments.viewPayment")}
+        onPress={() => openScreen("Payment", { paymentId })}
+      />
+    </Callout>
+  );
+};
+
+export default PendingPayment;

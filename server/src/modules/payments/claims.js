@@ -1,0 +1,96 @@
+// What payers and staff do to a payment that has not succeeded.
+import { sql } from "kysely";
+import { fileIdOf } from "@portal/domain/fields";
+import { paymentStage } from "@portal/domain/payments";
+import { fieldProblem, Problem } from "@portal/domain/problems";
+import { attachFiles } from "#modules/files/service";
+import { announce, payersOf } from "#modules/notifications/service";
+import { updateRow } from "#platform/queries";
+import { failPayment, lockPayment, settlePayment } from "./settling.js";
+
+const WHY_NOT_WITHDRAWN = {
+  claimed: "You told us that this was paid, so our accounts team will decide it",
+  checkout: "An online payment is open. Finish or cancel it there first",
+  succeeded: "This payment has already been received",
+  reversed: "This payment was received and then reversed",
+};
+
+export function refuseFutureDay(ctx, field, day) {
+  if (day > ctx.clock.today()) throw fieldProblem(field, "Enter today or an earlier date");
+}
+
+export const hasBankReference = (value) => sql`upper(bank_reference) = upper(${value})`;
+
+// Another booking's mere claim is no reason to refuse: it may be the mistaken one.
+async function refuseUsedReference(ctx, { id, bookingId }, bankReference) {
+  const other = await ctx.db
+    .selectFrom("payments")
+    .select("id")
+    .where(hasBankReference(bankReference))
+    .where("id", "!=", id)
+    .where("method", "in", ["upi", "transfer", "lender"])
+    .where((row) =>
+      row.or([
+        row.and({ status: "succeeded", reversedAt: null }),
+        row.and({ status: "pending", bookingId }),
+      ]),
+    )
+    .executeTakeFirst();
+  if (!other) return;
+  const message = "We already have a payment with this reference. Check it, and your receipts";
+  throw fieldProblem("bankReference", message, "duplicate");
+}
+
+/** The payer's report of a transfer. Until staff decide, a later report corrects it. */
+export async function claimPayment(ctx, paymentId, { proofUrl, ...facts }) {
+  const payment = await lockPayment(ctx, paymentId);
+  if (payment.status !== "pending") {
+    throw new Problem("wrong_state", "This payment is no longer open. Go back to the app");
+  }
+  refuseFutureDay(ctx, "receivedOn", facts.receivedOn);
+  await refuseUsedReference(ctx, payment, facts.bankReference);
+  // A bank's screenshot may show a balance, so the rest of the household does not get it.
+  const payer = { userId: payment.createdBy };
+  if (proofUrl) await attachFiles(ctx, payer, [proofUrl], { audience: "staff" });
+  await announce(ctx, payersOf(payment.bookingId, payment.targetType));
+  return updateRow(ctx, "payments", paymentId, {
+    ...facts,
+    claimedAt: ctx.clock.now(),
+    proofFileId: fileIdOf(proofUrl) ?? payment.proofFileId,
+  });
+}
+
+/** Only while no money can be on its way. Withdrawing twice changes nothing. */
+export async function withdrawPayment(ctx, paymentId) {
+  const obstacle = WHY_NOT_WITHDRAWN[paymentStage(await lockPayment(ctx, paymentId))];
+  if (obstacle) throw new Problem("wrong_state", obstacle);
+  return failPayment(ctx, paymentId, "withdrawn");
+}
+
+/**
+ * Staff found the money, even if the payment had failed. `facts` are `{receivedOn}` and any of
+ * `amount`, `method` and `bankReference`, which replace what the payer reported.
+ */
+export async function confirmClaim(ctx, paymentId, facts) {
+  const payment = await lockPayment(ctx, paymentId);
+  if (payment.status === "succeeded") {
+    throw new Problem("wrong_state", "This payment is already confirmed");
+  }
+  refuseFutureDay(ctx, "receivedOn", facts.receivedOn);
+  const method = facts.method ?? payment.method ?? "transfer";
+  if (method !== "gateway") return settlePayment(ctx, paymentId, { ...facts, method });
+  if (!payment.providerRef) throw fieldProblem("method", "This payment never went to the gateway");
+  return settlePayment(ctx, paymentId, { ...facts, bankReference: null });
+}
+
+export async function rejectPayment(ctx, paymentId, reason) {
+  const { status } = await lockPayment(ctx, paymentId);
+  if (status !== "pending") throw new Problem("wrong_state", "This payment is already decided");
+  return failPayment(ctx, paymentId, "rejected", reason);
+}
+
+/** Keeps track of the gateway's checkout: any of `{providerRef, checkoutUrl, chaseAt}`. */
+export async function noteCheckout(ctx, payment, checkout) {
+  await announce(ctx, payersOf(payment.bookingId, payment.targetType));
+  return updateRow(ctx, "payments", payment.id, checkout);
+}
