@@ -1,3 +1,6 @@
+import * as z from "zod";
+import { choice, text } from "./fields.js";
+
 /** Categories that a person can switch off. Alerts are always pushed. */
 export const OPTIONAL_CATEGORIES = [
   "payments",
@@ -15,3 +18,8 @@ export const NOTIFICATION_CATEGORIES = ["alerts", ...OPTIONAL_CATEGORIES];
 
 export const wantsPush = (notifyPrefs, category) =>
   category === "alerts" || notifyPrefs[category] !== false;
+
+/** Only the toggles that changed, so that two quick taps never undo each other. */
+export const notifyPrefsInput = z.partialRecord(choice(OPTIONAL_CATEGORIES), z.boolean());
+
+export const pushTokenInput = z.object({ token: text(512), platform: choice(["ios", "android"]) });

@@ -1,0 +1,90 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { pushTokenInput } from "@portal/domain/notifications";
+import { allowIf, signedIn } from "#modules/access/service";
+import { newestFirst, pageQuery } from "#platform/paging";
+import { countOf, rowById, updateRow } from "#platform/queries";
+import * as shapes from "#platform/shapes";
+import { feedOf } from "./feed.js";
+import { forgetTokens } from "./relay.js";
+
+const notificationShape = z.object({
+  id: shapes.id,
+  category: shapes.text,
+  title: shapes.text,
+  body: shapes.text,
+  link: z.object({
+    screen: shapes.text.optional(),
+    params: z.looseObject({}).optional(),
+    unitId: shapes.id.optional(),
+  }),
+  createdAt: shapes.instant,
+  isRead: shapes.flag,
+});
+
+const unreadCount = (ctx, userId) => countOf(feedOf(ctx, userId).where("readAt", "is", null));
+
+const markingRead = (ctx, userId) =>
+  ctx.db
+    .updateTable("notifications")
+    .set({ readAt: ctx.clock.now() })
+    .where("userId", "=", userId)
+    .where("readAt", "is", null);
+
+export const routes = [
+  {
+    method: "GET",
+    url: "/notifications",
+    summary: "List the signed-in person's notifications, for all their units",
+    access: signedIn,
+    query: pageQuery,
+    response: shapes.listOf(notificationShape, { unreadCount: shapes.count }),
+    async handler({ ctx, user, query }) {
+      const feed = feedOf(ctx, user.id)
+        .selectAll()
+        .select(sql`read_at is not null`.as("isRead"));
+      const page = await newestFirst(feed, "notifications.createdAt", query);
+      return { ...page, unreadCount: await unreadCount(ctx, user.id) };
+    },
+  },
+  {
+    method: "POST",
+    url: "/notifications/:id/read",
+    summary: "Mark a notification as read",
+    access: signedIn,
+    response: shapes.done,
+    async handler({ ctx, user, params }) {
+      allowIf((await rowById(ctx, "notifications", params.id)).userId === user.id);
+      await markingRead(ctx, user.id).where("id", "=", params.id).execute();
+    },
+  },
+  {
+    method: "POST",
+    url: "/notifications/read",
+    summary: "Mark all notifications as read",
+    access: signedIn,
+    response: shapes.done,
+    handler: async ({ ctx, user }) => void (await markingRead(ctx, user.id).execute()),
+  },
+  {
+    method: "PUT",
+    url: "/me/push-token",
+    summary: "Register this device for pushes, until this sign-in ends",
+    access: signedIn,
+    body: pushTokenInput,
+    response: shapes.done,
+    async handler({ ctx, actor, body: { token, platform } }) {
+      // Whoever used this phone before may have signed out while offline.
+      await forgetTokens(ctx, [token]);
+      const device = { pushToken: token, pushPlatform: platform };
+      await updateRow(ctx, "sessions", actor.sessionId, device);
+    },
+  },
+];
+
+export const homeCards = {
+  inbox: {
+    shape: z.object({ unreadCount: shapes.count }),
+    load: async ({ ctx, actor }) => ({ unreadCount: await unreadCount(ctx, actor.userId) }),
+  },
+};
