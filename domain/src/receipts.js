@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { financialYear } from "./dates.js";
 
 const NUMBER_LIMIT = 16;
 const SHORTEST_SERIAL = 4;
@@ -26,3 +27,12 @@ export function receiptNumber(prefix, year, serial) {
 /** `SKY/REV/26-27/1` for a reversal, `SKY/REF/26-27/1` for a refund. */
 export const correctionNumber = (prefix, series, year, serial) =>
   `${prefix}/${series}/${year}/${serial}`;
+
+/** `2026-27`, from `26-27`. */
+export const financialYearLabel = (year) => `${year >= "89" ? "19" : "20"}${year}`;
+
+/** The first and last day of the financial year that holds `day`, or of one `yearsBack` earlier. */
+export function financialYearSpan(day, yearsBack = 0) {
+  const first = Number(financialYearLabel(financialYear(day)).slice(0, 4)) - yearsBack;
+  return { from: `${first}-04-01`, to: `${first + 1}-03-31` };
+}

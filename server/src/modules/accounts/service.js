@@ -1,1 +1,3 @@
+export { recordRefund, reversePayment } from "./corrections.js";
 export { addEarlierPayments } from "./earlier.js";
+export { recordByStaff } from "./recording.js";

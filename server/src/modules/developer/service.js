@@ -4,3 +4,10 @@ import { readSetting, writeSetting } from "#platform/settings";
 export const developerOf = (ctx) => readSetting(ctx, "developer");
 
 export const saveDeveloper = (ctx, details) => writeSetting(ctx, "developer", details);
+
+/** What papers print under the developer's name. */
+export const letterheadLines = ({ address, gstin, phone, email } = {}) => [
+  address,
+  [phone, email].filter(Boolean).join(" · "),
+  gstin && `GSTIN ${gstin}`,
+];

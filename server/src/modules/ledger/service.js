@@ -8,6 +8,8 @@ import { Problem } from "@portal/domain/problems";
 import { loadRows } from "#platform/bulk";
 import { groupBy, isAmong } from "#platform/queries";
 
+export { outstandingSql } from "./dueSql.js";
+
 export const lockBookings = (ctx, bookingIds) =>
   ctx.db
     .selectFrom("bookings")

@@ -1,4 +1,15 @@
+import { checkRoute } from "./checkPage.js";
 import { drawReceipt } from "./pdf.js";
-import { routes } from "./routes.js";
+import { homeCards, routes } from "./routes.js";
 
-export default { routes, fileMakers: { receipt: drawReceipt } };
+export default {
+  routes: [...routes, checkRoute],
+  homeCards,
+  fileMakers: { receipt: drawReceipt },
+  constraints: {
+    receipts_number_unique: {
+      field: "receiptNumber",
+      message: "This project already has a receipt with that number",
+    },
+  },
+};

@@ -4,11 +4,30 @@ import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { colours } from "@portal/domain/look";
 import { percentLabel, rupees } from "@portal/domain/money";
 import { METHOD_LABELS } from "@portal/domain/payments";
+import { letterheadLines } from "#modules/developer/service";
 import { createPaper, MUTED } from "#platform/pdf/paper";
 import { rowById } from "#platform/queries";
 import { checkUrlOf } from "./service.js";
 
 const QR_SIZE = 78;
+const REFERENCE_NAMES = {
+  cheque: "Cheque number",
+  gateway: "Gateway reference",
+  tds: "Tax office reference",
+};
+
+const ORIGINAL = {
+  title: "Payment receipt",
+  footer: "This receipt is not a tax invoice. It was issued electronically and needs no signature.",
+};
+const EARLIER = {
+  title: "Record of a receipt",
+  footer: "This record is not a tax invoice.",
+  notice:
+    "This is a record of a receipt issued before the portal, taken from our earlier books. " +
+    "It is not a new receipt, so please keep the original.",
+};
+
 const words = new ToWords();
 const exact = (paise) => rupees(paise, { exact: true });
 
@@ -44,18 +63,23 @@ function taxRows({ gstRate, base, cgst, sgst }) {
 export async function drawReceipt(ctx, { id }) {
   const receipt = await rowById(ctx, "receipts", id);
   const { developer, project, amount, tax, lines, ...facts } = receipt.contents;
-  const paper = createPaper(ctx, {
-    title: "Payment receipt",
-    footer:
-      "This receipt is not a tax invoice. It was issued electronically and needs no signature.",
-    createdAt: receipt.issuedAt,
-  });
+  const isEarlier = receipt.serial === null;
+  const wording = isEarlier ? EARLIER : ORIGINAL;
+  const paper = createPaper(ctx, { ...wording, createdAt: receipt.issuedAt });
 
   paper.letterhead({
     name: developer.name,
-    lines: [developer.address, developer.gstin && `GSTIN ${developer.gstin}`],
-    details: [`No. ${receipt.number}`, `Issued ${dayLabel(dayInIndia(receipt.issuedAt))}`],
+    lines: letterheadLines(developer),
+    details: [
+      `No. ${receipt.number}`,
+      !isEarlier && `Issued ${dayLabel(dayInIndia(receipt.issuedAt))}`,
+    ],
   });
+  if (isEarlier) {
+    const notice = { lines: [[EARLIER.notice, { colour: colours.warn }]] };
+    paper.columns([notice], { fill: colours["warn-tint"], padding: 8, inset: 16 });
+    paper.space(8);
+  }
   const received = [
     ["Amount received", MUTED],
     [exact(amount), { size: 24, bold: true }],
@@ -70,8 +94,8 @@ export async function drawReceipt(ctx, { id }) {
     "RERA registration": project.reraNumber,
     "Date received": dayLabel(facts.receivedOn),
     Method: METHOD_LABELS[facts.method],
-    "Bank or gateway reference": facts.bankReference,
-    "Payment reference": facts.reference,
+    [REFERENCE_NAMES[facts.method] ?? "Bank reference"]: facts.bankReference,
+    "Payment reference": !isEarlier && facts.reference,
   });
   paper.space();
 
@@ -98,7 +122,7 @@ export async function drawReceipt(ctx, { id }) {
   paper.columns([
     qrCell(paper.doc, checkUrlOf(ctx, receipt)),
     { share: 2, lines: check },
-    { share: 2.6, align: "right", lines: issuer },
+    { share: 2.6, align: "right", lines: isEarlier ? [] : issuer },
   ]);
   return paper.finish();
 }

@@ -1,46 +1,29 @@
+import { sql } from "kysely";
 import * as z from "zod";
-import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { DUE_KINDS } from "@portal/domain/dues";
-import { fileUrlOf, id } from "@portal/domain/fields";
-import { rupees } from "@portal/domain/money";
-import {
-  allowIf,
-  anyone,
-  mayHandle,
-  memberOfRecord,
-  staffWith,
-  unitMember,
-} from "#modules/access/service";
+import { choice, id } from "@portal/domain/fields";
+import { METHOD_LABELS } from "@portal/domain/payments";
+import { allowIf, mayHandle, memberOfRecord, staffWith, unitMember } from "#modules/access/service";
 import { creditOf } from "#modules/ledger/service";
-import { factList, html, page } from "#platform/page";
-import { firstOrNotFound } from "#platform/queries";
+import { firstOrNotFound, isAmong } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
+import {
+  presentReceipt,
+  receiptCore,
+  receiptRows,
+  receiptShape,
+  receiptsOfBooking,
+} from "./listing.js";
 
-const receiptShape = z.object({
+const refundShape = z.object({
   id: shapes.id,
-  paymentId: shapes.id,
   number: shapes.text,
-  fileUrl: shapes.text,
-  issuedAt: shapes.instant,
-  financialYear: shapes.text,
   amount: shapes.paise,
-  method: shapes.text,
-  receivedOn: shapes.day,
-  reversedAt: shapes.instant.nullable(),
-  lines: z.array(
-    z.object({ dueId: shapes.id.nullable(), label: shapes.text, amount: shapes.paise }),
-  ),
+  reason: shapes.text,
+  bankReference: shapes.text.nullable(),
+  paidOn: shapes.day,
 });
-
-const receipts = (ctx) =>
-  ctx.db
-    .selectFrom("receipts")
-    .innerJoin("payments", "payments.id", "receipts.paymentId")
-    .selectAll("receipts")
-    .select(["amount", "method", "receivedOn", "reversedAt"]);
-
-const present = (row) => ({ ...row, lines: row.contents.lines, fileUrl: fileUrlOf(row.fileId) });
 
 export const routes = [
   {
@@ -49,18 +32,21 @@ export const routes = [
     summary: "List a unit's receipts",
     access: unitMember,
     query: z.object({ kind: z.enum(DUE_KINDS).default("instalment") }),
-    response: shapes.listOf(receiptShape, { credit: shapes.paise }),
-    async handler({ ctx, booking, query }) {
-      allowIf(mayHandle(booking, query.kind));
-      const rows = await receipts(ctx)
-        .where("receipts.bookingId", "=", booking.bookingId)
-        .where("targetType", "=", query.kind)
-        .orderBy("issuedAt", "desc")
-        .execute();
-      return {
-        items: rows.map(present),
-        credit: await creditOf(ctx, booking.bookingId, query.kind),
-      };
+    response: shapes.listOf(receiptShape, { credit: shapes.paise, refunds: z.array(refundShape) }),
+    async handler({ ctx, booking, query: { kind } }) {
+      allowIf(mayHandle(booking, kind));
+      const { bookingId } = booking;
+      const [receipts, credit, refunds] = await Promise.all([
+        receiptsOfBooking(ctx, bookingId).where("targetType", "=", kind).execute(),
+        creditOf(ctx, bookingId, kind),
+        ctx.db
+          .selectFrom("refunds")
+          .selectAll()
+          .where((refund) => refund.and({ bookingId, kind }))
+          .orderBy("paidOn", "desc")
+          .execute(),
+      ]);
+      return { items: receipts.map(presentReceipt), credit, refunds };
     },
   },
   {
@@ -71,40 +57,47 @@ export const routes = [
       mayHandle(booking, payment.targetType),
     ),
     response: receiptShape,
-    handler: async ({ ctx, record }) =>
-      present(await firstOrNotFound(receipts(ctx).where("paymentId", "=", record.id))),
-  },
-  {
-    method: "GET",
-    url: "/r/:token",
-    summary: "Say whether a receipt stands",
-    access: anyone,
-    response: "text/html",
-    async handler({ ctx, params }) {
-      const receipt = await firstOrNotFound(receipts(ctx).where("checkToken", "=", params.token));
-      const title = receipt.reversedAt ? "This receipt was reversed" : "This receipt stands";
-      const facts = factList({
-        Number: receipt.number,
-        Date: dayLabel(dayInIndia(receipt.issuedAt)),
-        Amount: rupees(receipt.amount, { exact: true }),
-      });
-      return page(ctx, {
-        title,
-        body: html`<h1>${title}</h1>
-          ${facts}`,
-      });
+    async handler({ ctx, record }) {
+      const receipts = receiptsOfBooking(ctx, record.bookingId);
+      return presentReceipt(await firstOrNotFound(receipts.where("payments.id", "=", record.id)));
     },
   },
   ...resourceRoutes({
     name: "receipts",
     noun: "receipt",
     read: staffWith("accounts"),
-    select: receipts,
-    shape: receiptShape.extend({ bookingId: shapes.id }),
-    computed: ["fileUrl", "lines"],
-    present,
+    select: (ctx) => receiptRows(ctx).select(sql`contents->>'unitLabel'`.as("unitLabel")),
+    shape: receiptCore.extend({ bookingId: shapes.id }),
+    computed: ["fileUrl"],
+    present: presentReceipt,
     sort: ["issuedAt", "desc"],
-    search: ["number"],
-    filters: { bookingId: id, projectId: id },
+    search: ["number", "unitLabel", "payerName", "bankReference"],
+    filters: {
+      bookingId: id,
+      projectId: id,
+      kind: choice(DUE_KINDS),
+      method: choice(Object.keys(METHOD_LABELS)),
+      isReversed: {
+        schema: z.stringbool(),
+        where: (isReversed) =>
+          isReversed ? sql`reversed_at is not null` : sql`reversed_at is null`,
+      },
+    },
   }),
 ];
+
+export const homeCards = {
+  receipts: {
+    shape: z.object({ latest: receiptCore.nullable() }),
+    async load({ ctx, booking }) {
+      const kinds = DUE_KINDS.filter((kind) => mayHandle(booking, kind));
+      const latest = await receiptRows(ctx)
+        .where("receipts.bookingId", "=", booking.bookingId)
+        .where(isAmong("targetType", kinds))
+        .orderBy("issuedAt", "desc")
+        .limit(1)
+        .executeTakeFirst();
+      return { latest: latest ? presentReceipt(latest) : null };
+    },
+  },
+};

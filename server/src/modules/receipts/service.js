@@ -11,6 +11,8 @@ import { originOf } from "#platform/origin";
 import { insertRow, isAmong } from "#platform/queries";
 import { randomToken } from "#platform/tokens";
 
+export { receiptRows } from "./listing.js";
+
 /** Everything that the receipt prints, copied now so that later edits never change it. */
 function contentsOf({ payment, booking, developer, lines }) {
   const gstRate = payment.targetType === "instalment" ? booking.gstRate : 0;

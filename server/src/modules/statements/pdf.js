@@ -2,6 +2,7 @@ import { dayLabel } from "@portal/domain/dates";
 import { colours } from "@portal/domain/look";
 import { rupees, sumOf } from "@portal/domain/money";
 import { balanceLabel, periodLabel } from "@portal/domain/statements";
+import { letterheadLines } from "#modules/developer/service";
 import { createPaper, MUTED } from "#platform/pdf/paper";
 
 const EXACT = { exact: true };
@@ -62,7 +63,7 @@ export function statementPdf(ctx, { statement, booking, developer }) {
   });
   paper.letterhead({
     name: developer?.name ?? booking.projectName,
-    lines: [developer?.address, developer?.gstin && `GSTIN ${developer.gstin}`],
+    lines: letterheadLines(developer),
     details: [periodLabel(statement), `Prepared ${dayLabel(ctx.clock.today())}`],
   });
   paper.facts({

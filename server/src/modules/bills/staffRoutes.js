@@ -1,0 +1,82 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { billPeriod, billRunInput, billRunScope, billTerms } from "@portal/domain/bills";
+import { BILL_STATUSES } from "@portal/domain/dues";
+import { choice, id, paise } from "@portal/domain/fields";
+import { staffWith } from "#modules/access/service";
+import { unitLabelSql } from "#modules/homes/service";
+import { outstandingSql } from "#modules/ledger/service";
+import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
+import { planBills, raiseBills } from "./raising.js";
+import { billCore, presentBill } from "./routes.js";
+import { correctBill, removeBill } from "./service.js";
+
+const access = staffWith("accounts", "facility");
+const SAMPLE_SIZE = 5;
+
+const statusSql = (today) => sql`case when ${outstandingSql(today)} <= 0 then 'paid'
+  when due_date < ${today} then 'overdue' else 'due' end`;
+
+const select = (ctx) =>
+  ctx.db
+    .selectFrom("dues")
+    .innerJoin("bookings", "bookings.id", "dues.bookingId")
+    .innerJoin("units", "units.id", "bookings.unitId")
+    .innerJoin("projects", "projects.id", "bookings.projectId")
+    .selectAll("dues")
+    .select(["bookings.projectId", "projects.name as projectName", unitLabelSql.as("unitLabel")])
+    .select(statusSql(ctx.clock.today()).as("status"))
+    .where("kind", "=", "bill");
+
+export const staffRoutes = [
+  ...resourceRoutes({
+    name: "bills",
+    noun: "bill",
+    table: "dues",
+    read: access,
+    write: access,
+    editInput: billTerms,
+    select,
+    shape: billCore.extend({
+      bookingId: shapes.id,
+      projectName: shapes.text,
+      unitLabel: shapes.text,
+    }),
+    computed: ["lateFeeCharged", "payable", "outstanding"],
+    present: (row, ctx) => presentBill(row, ctx.clock.today()),
+    sort: ["period", "desc"],
+    search: ["unitLabel", "label"],
+    filters: { projectId: id, bookingId: id, period: billPeriod, status: choice(BILL_STATUSES) },
+    create: false,
+    update: ({ ctx, body }, bill) => correctBill(ctx, bill, body),
+    remove: ({ ctx }, bill) => removeBill(ctx, bill),
+  }),
+  {
+    method: "GET",
+    url: "/staff/bill-runs/preview",
+    summary: "Preview a month's bills",
+    access,
+    query: billRunScope.extend({ rate: z.coerce.number().pipe(paise) }),
+    response: z.object({
+      count: shapes.count,
+      total: shapes.paise,
+      alreadyBilled: shapes.count,
+      withoutArea: z.array(shapes.text),
+      sample: z.array(z.object({ unitLabel: shapes.text, amount: shapes.paise })),
+    }),
+    async handler({ ctx, query }) {
+      const { bills, ...plan } = await planBills(ctx, query);
+      return { ...plan, count: bills.length, sample: bills.slice(0, SAMPLE_SIZE) };
+    },
+  },
+  {
+    method: "POST",
+    url: "/staff/bill-runs",
+    summary: "Raise a month's bills",
+    access,
+    body: billRunInput,
+    response: z.object({ count: shapes.count, total: shapes.paise }),
+    handler: ({ ctx, body }) => raiseBills(ctx, body),
+  },
+];
