@@ -1,7 +1,17 @@
 import * as z from "zod";
 import { MINUTE } from "./dates.js";
 import { DUE_KINDS } from "./dues.js";
-import { choice, day, id, optional, paise, paiseOrZero, text, wholeNumber } from "./fields.js";
+import {
+  choice,
+  day,
+  fileUrl,
+  id,
+  optional,
+  paise,
+  paiseOrZero,
+  text,
+  wholeNumber,
+} from "./fields.js";
 import { decimalRupees } from "./money.js";
 
 export const PAYMENT_STATUSES = ["pending", "succeeded", "failed"];
@@ -52,6 +62,7 @@ export const claimInput = z.object({
   method: choice(CLAIM_METHODS).default("transfer"),
   bankReference,
   receivedOn: day,
+  proofUrl: optional(fileUrl),
 });
 
 /** What staff read from the bank's or the gateway's statement. */

@@ -4,7 +4,10 @@ import { randomUUID } from "expo-crypto";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
+import AppText from "../components/AppText";
 import Button from "../components/Button";
+import Callout from "../components/Callout";
+import Chips from "../components/Chips";
 import TextField from "../components/TextField";
 import useAccount from "../hooks/useAccount";
 import useSchemaForm from "../hooks/useSchemaForm";
@@ -24,18 +27,20 @@ const amountUpTo = (outstanding) =>
       }),
   });
 
-const PaySheet = ({ targetType, target, onClose }) => {
+const PaySheet = ({ targetType, target, amount: suggested, onClose }) => {
   const { t } = useTranslation();
   const { unit } = useAccount();
   const [attempt] = useState(randomUUID);
-  const schema = useMemo(() => amountUpTo(target.outstanding), [target.outstanding]);
+  const { outstanding, tds } = target;
+  const schema = useMemo(() => amountUpTo(outstanding), [outstanding]);
+  const canWithhold = tds?.toTaxOffice > 0 && tds.toDeveloper > 0;
   const form = useSchemaForm(
     schema,
-    { amount: groupedRupees(target.outstanding) },
+    { amount: groupedRupees(suggested ?? (canWithhold ? tds.toDeveloper : outstanding)) },
     { mode: "onChange" },
   );
   const typed = parseRupees(form.watch("amount"));
-  const isPayable = !amountFault(typed, target.outstanding);
+  const isPayable = !amountFault(typed, outstanding);
 
   // A second tap after a lost answer sends the same key, and so gets the same payment.
   const start = ({ amount }) =>
@@ -47,29 +52,60 @@ const PaySheet = ({ targetType, target, onClose }) => {
   const pay = useWrite(start, {
     form,
     onDone: (payment) => (onClose(), openScreen("Payment", { paymentId: payment.id })),
+    // Another member got there first. The screen behind says who, and the toast says why.
+    onRefused: (error) => void (error.code === "payment_pending" && onClose()),
   });
+  const choose = (amount) =>
+    form.setValue("amount", groupedRupees(amount), { shouldValidate: true });
 
   return (
     <Sheet
       title={target.label}
       onClose={onClose}
       footer={
-        <Button
-          label={isPayable ? t("payments.payAmount", { amount: rupees(typed) }) : t("payments.pay")}
-          {...pay.button}
-          isDisabled={pay.button.isDisabled || !isPayable}
-          onPress={form.handleSubmit(pay.run)}
-        />
+        <>
+          <AppText variant="detail" tone="muted" className="text-center">
+            {t("payments.nextComesHandoff")}
+          </AppText>
+          <Button
+            label={
+              isPayable ? t("payments.payAmount", { amount: rupees(typed) }) : t("payments.pay")
+            }
+            {...pay.button}
+            isDisabled={pay.button.isDisabled || !isPayable}
+            onPress={form.handleSubmit(pay.run)}
+          />
+        </>
       }
     >
+      {canWithhold && (
+        <Chips
+          wraps
+          label={t("payments.tds.choice")}
+          value={typed}
+          onChange={choose}
+          options={[
+            { value: tds.toDeveloper, label: t("payments.tds.lessTds") },
+            { value: outstanding, label: t("payments.tds.inFull") },
+          ]}
+        />
+      )}
       <TextField
         form={form}
         name="amount"
         prefix="₹"
         inputMode="decimal"
+        selectTextOnFocus
         label={t("payments.amountToPay")}
-        hint={t("payments.amountHint", { amount: rupees(target.outstanding) })}
+        hint={t("payments.amountHint", { amount: rupees(outstanding) })}
       />
+      {tds?.toTaxOffice > 0 && (
+        <Callout
+          text={t(`payments.tds.${typed > tds.toDeveloper ? "notWithheld" : "withheld"}`, {
+            amount: rupees(tds.toTaxOffice),
+          })}
+        />
+      )}
     </Sheet>
   );
 };

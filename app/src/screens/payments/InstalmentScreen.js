@@ -1,56 +1,69 @@
-import { rupees } from "@portal/domain/money";
+import { percentLabel, rupees } from "@portal/domain/money";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import AppText from "../../components/AppText";
-import Button from "../../components/Button";
 import Callout from "../../components/Callout";
 import Facts from "../../components/Facts";
 import Loaded from "../../components/Loaded";
 import Screen from "../../components/Screen";
 import Scroller from "../../components/Scroller";
-import useAccount from "../../hooks/useAccount";
-import useServerData from "../../hooks/useServerData";
-import { openScreen } from "../../navigation/openScreen";
 import DueReceipts from "../receipts/DueReceipts";
+import AskRow from "./AskRow";
 import { dueLabel } from "./dueLabel";
 import InstalmentPill from "./InstalmentPill";
-import PayButton from "./PayButton";
+import LatestPayment from "./LatestPayment";
+import OtherAttempts from "./OtherAttempts";
+import PayBar from "./PayBar";
+import TdsSection from "./TdsSection";
+import useInstalment from "./useInstalment";
+
+const Details = ({ instalment }) => {
+  const { t } = useTranslation();
+  const { id, label, amount, gst, gstRate, paidAmount, outstanding, dueDate } = instalment;
+  return (
+    <Scroller canRefresh>
+      <View className="gap-1">
+        <AppText role="heading" aria-level={2} variant="section">
+          {label}
+        </AppText>
+        <AppText variant="title">{rupees(amount)}</AppText>
+        <View className="mt-1 flex-row flex-wrap items-center gap-2">
+          <InstalmentPill instalment={instalment} />
+          <AppText tone="muted">{dueLabel(instalment)}</AppText>
+        </View>
+      </View>
+      {!dueDate && outstanding > 0 && (
+        <Callout text={t("payments.notDemandedHint")} className="mt-3" />
+      )}
+      <LatestPayment instalment={instalment} />
+      <View className="mt-3">
+        <Facts
+          rows={[
+            [t("payments.beforeGst"), gst > 0 && rupees(amount - gst)],
+            [t("payments.gst", { rate: percentLabel(gstRate) }), gst > 0 && rupees(gst)],
+            [t("payments.paid"), rupees(paidAmount)],
+            [t("payments.outstanding"), rupees(outstanding)],
+          ]}
+        />
+      </View>
+      <AskRow instalmentId={id} />
+      <TdsSection instalment={instalment} />
+      <DueReceipts kind="instalment" dueId={id} />
+      <OtherAttempts targetType="instalment" targetId={id} />
+    </Scroller>
+  );
+};
 
 const InstalmentScreen = ({ route }) => {
   const { t } = useTranslation();
-  const query = useServerData(`${useAccount().unit.path}/instalments`, {
-    select: ({ items }) => items.find(({ id }) => id === route.params.instalmentId) ?? null,
-  });
+  const query = useInstalment(route.params.instalmentId);
   const footer = query.data?.outstanding > 0 && (
-    <PayButton targetType="instalment" target={query.data} />
+    <PayBar targetType="instalment" target={query.data} />
   );
-
   return (
     <Screen title={t("payments.instalment")} footer={footer}>
       <Loaded query={query} skeleton="summary">
-        {(instalment) => (
-          <Scroller canRefresh className="gap-2">
-            <AppText variant="section">{instalment.label}</AppText>
-            <AppText tone="muted">{dueLabel(instalment)}</AppText>
-            <InstalmentPill instalment={instalment} />
-            {instalment.pendingPaymentId && (
-              <Callout tone="warn" title={t("payments.inProgress")}>
-                <Button
-                  look="link"
-                  label={t("payments.viewPayment")}
-                  onPress={() => openScreen("Payment", { paymentId: instalment.pendingPaymentId })}
-                />
-              </Callout>
-            )}
-            <Facts
-              rows={[
-                [t("payments.amount"), rupees(instalment.amount)],
-                [t("payments.paid"), rupees(instalment.paidAmount)],
-                [t("payments.outstanding"), rupees(instalment.outstanding)],
-              ]}
-            />
-            <DueReceipts kind="instalment" dueId={instalment.id} />
-          </Scroller>
-        )}
+        {(instalment) => <Details instalment={instalment} />}
       </Loaded>
     </Screen>
   );

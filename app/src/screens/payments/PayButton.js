@@ -4,21 +4,26 @@ import Button from "../../components/Button";
 import useOffline from "../../hooks/useOffline";
 import PaySheet from "../../modals/PaySheet";
 
-/** `target` is an instalment or a bill: `{id, label, outstanding, pendingPaymentId}`. */
-const PayButton = ({ targetType, target, className }) => {
+/** `target` is an instalment or a bill: `{id, label, outstanding, pendingPaymentId, tds?}`. */
+const PayButton = ({ targetType, target, amount, label, ...button }) => {
   const { t } = useTranslation();
   const isOffline = useOffline();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        label={t("payments.pay")}
-        className={className}
+        label={label ?? t("payments.pay")}
+        {...button}
         isDisabled={isOffline || Boolean(target.pendingPaymentId)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PaySheet targetType={targetType} target={target} onClose={() => setIsOpen(false)} />
+        <PaySheet
+          targetType={targetType}
+          target={target}
+          amount={amount}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

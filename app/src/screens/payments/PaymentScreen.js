@@ -1,64 +1,85 @@
-import { colours } from "@portal/domain/look";
-import { rupees } from "@portal/domain/money";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleX from "lucide-react-native/icons/circle-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
 import Loaded from "../../components/Loaded";
 import Screen from "../../components/Screen";
-import WebPage from "../../components/WebPage";
 import { POLL_INTERVAL } from "../../constants/settings";
-import useServerData from "../../hooks/useServerData";
+import useOffline from "../../hooks/useOffline";
+import Handoff from "./Handoff";
+import PayButton from "./PayButton";
+import PaymentOutcome from "./PaymentOutcome";
+import { canResume } from "./paymentWording";
+import useOutcomeHaptic from "./useOutcomeHaptic";
+import usePayment from "./usePayment";
+import WithdrawButton from "./WithdrawButton";
 
-// Each poll brings a fresh link, and following it would reload the page under the payer.
-const Handoff = ({ payment }) => {
+const Actions = ({ payment, navigation, onCorrect }) => {
   const { t } = useTranslation();
-  const [url] = useState(payment.handoffUrl);
-  return <WebPage url={url} title={t("payments.waysToPay")} />;
+  const isOffline = useOffline();
+  const { id: paymentId, status, stage, isMine, target, targetType, amount } = payment;
+  return (
+    <>
+      {status === "succeeded" && (
+        <Button
+          label={t("payments.viewReceipt")}
+          onPress={() => navigation.replace("Receipt", { paymentId })}
+        />
+      )}
+      {status === "failed" && target.outstanding > 0 && (
+        <PayButton
+          label={t("payments.payAgain")}
+          targetType={targetType}
+          target={target}
+          amount={Math.min(amount, target.outstanding)}
+        />
+      )}
+      {stage === "claimed" && isMine && (
+        <Button
+          look="link"
+          label={t("payments.correct")}
+          isDisabled={isOffline}
+          onPress={onCorrect}
+        />
+      )}
+      <Button look="quiet" label={t("common.done")} onPress={() => navigation.goBack()} />
+    </>
+  );
 };
 
 const PaymentScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
-  const query = useServerData(`/payments/${params.paymentId}`, {
-    refetchInterval: ({ state }) => state.data?.status === "pending" && POLL_INTERVAL,
-  });
-  const done = <Button look="quiet" label={t("common.done")} onPress={() => navigation.goBack()} />;
+  const query = usePayment(params.paymentId, POLL_INTERVAL);
+  const payment = query.data;
+  useOutcomeHaptic(payment);
+  // Sending a correction changes `claimedAt`, which closes the form again.
+  const [correcting, setCorrecting] = useState(null);
+  const isCorrecting = payment?.stage === "claimed" && correcting === payment.claimedAt;
+  const showsHandoff = payment && (canResume(payment) || isCorrecting);
 
-  function draw(payment) {
-    if (payment.status === "pending") return <Handoff payment={payment} />;
-    if (payment.status === "failed") {
-      return (
-        <EmptyState
-          icon={CircleX}
-          colour={colours.bad}
-          title={t("payments.stage.declined.title")}
-          hint={payment.failureReason}
-        >
-          {done}
-        </EmptyState>
-      );
-    }
-    return (
-      <EmptyState
-        icon={CircleCheck}
-        colour={colours.accent}
-        title={t("payments.stage.succeeded.title", { amount: rupees(payment.amount) })}
-        hint={t("payments.stage.succeeded.text")}
-      >
-        <Button
-          label={t("payments.viewReceipt")}
-          onPress={() => navigation.replace("Receipt", params)}
-        />
-        {done}
-      </EmptyState>
-    );
-  }
+  const footer = payment && !showsHandoff && (
+    <Actions
+      payment={payment}
+      navigation={navigation}
+      onCorrect={() => setCorrecting(payment.claimedAt)}
+    />
+  );
+  const actions = isCorrecting ? (
+    <Button look="link" label={t("common.cancel")} onPress={() => setCorrecting(null)} />
+  ) : (
+    showsHandoff && payment.stage === "started" && <WithdrawButton paymentId={payment.id} />
+  );
 
   return (
-    <Screen title={t("payments.payment")}>
-      <Loaded query={query}>{draw}</Loaded>
+    <Screen title={t("payments.payment")} actions={actions} footer={footer}>
+      <Loaded query={query} skeleton="summary">
+        {() =>
+          showsHandoff ? (
+            <Handoff key={payment.id} payment={payment} />
+          ) : (
+            <PaymentOutcome payment={payment} />
+          )
+        }
+      </Loaded>
     </Screen>
   );
 };

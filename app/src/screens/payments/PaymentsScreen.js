@@ -1,18 +1,25 @@
-import { rupees } from "@portal/domain/money";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import AppText from "../../components/AppText";
-import Card from "../../components/Card";
-import Facts from "../../components/Facts";
 import RecordList from "../../components/RecordList";
-import Row from "../../components/Row";
 import Screen from "../../components/Screen";
+import SectionTitle from "../../components/SectionTitle";
 import useAccount from "../../hooks/useAccount";
 import useServerData from "../../hooks/useServerData";
-import { openScreen } from "../../navigation/openScreen";
-import { dueLabel } from "./dueLabel";
-import InstalmentPill from "./InstalmentPill";
+import InstalmentRow from "./InstalmentRow";
+import ScheduleSummary from "./ScheduleSummary";
+
+function groupOf({ outstanding, dueDate, pendingPaymentId }) {
+  if (pendingPaymentId) return "owed";
+  if (outstanding === 0) return "paid";
+  return dueDate ? "owed" : "later";
+}
+
+// What is owed comes first: years of paid instalments would otherwise push it off the screen.
+const underHeadings = ({ items }) =>
+  ["owed", "later", "paid"].flatMap((group) => {
+    const members = items.filter((instalment) => groupOf(instalment) === group);
+    return members.length > 0 ? [{ id: group, isHeading: true }, ...members] : [];
+  });
 
 const PaymentsScreen = () => {
   const { t } = useTranslation();
@@ -22,30 +29,17 @@ const PaymentsScreen = () => {
       <RecordList
         query={query}
         skeleton="summary"
+        select={underHeadings}
+        getItemType={({ isHeading }) => (isHeading ? "heading" : "instalment")}
         empty={{ icon: CalendarClock, title: t("payments.none"), hint: t("payments.noneHint") }}
-        header={({ summary }) => (
-          <Card className="mb-3">
-            <Facts
-              rows={["total", "paid", "outstanding"].map((name) => [
-                t(`payments.${name}`),
-                rupees(summary[name]),
-              ])}
-            />
-          </Card>
-        )}
-        renderItem={(instalment) => (
-          <Row
-            label={instalment.label}
-            detail={dueLabel(instalment)}
-            onPress={() => openScreen("Instalment", { instalmentId: instalment.id })}
-            trailing={
-              <View className="items-end gap-1">
-                <AppText variant="row">{rupees(instalment.amount)}</AppText>
-                <InstalmentPill instalment={instalment} />
-              </View>
-            }
-          />
-        )}
+        header={({ summary }) => <ScheduleSummary summary={summary} />}
+        renderItem={(item) =>
+          item.isHeading ? (
+            <SectionTitle>{t(`payments.group.${item.id}`)}</SectionTitle>
+          ) : (
+            <InstalmentRow instalment={item} />
+          )
+        }
       />
     </Screen>
   );

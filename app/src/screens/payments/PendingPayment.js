@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import Callout from "../../components/Callout";
 import { openScreen } from "../../navigation/openScreen";
-import { headlineOf, nextStepOf } from "./paymentWording";
+import { canResume, headlineOf, nextStepOf } from "./paymentWording";
 import usePayment from "./usePayment";
 
 /** Says why Pay is disabled, or why staff rejected the last payment, and opens that payment. */
 const PendingPayment = ({ paymentId, className }) => {
   const { t } = useTranslation();
   const { data: payment } = usePayment(paymentId, MINUTE);
-  const canResume = payment?.isMine && ["started", "checkout"].includes(payment.stage);
   const headline = payment ? headlineOf(payment) : t("payments.inProgress");
   return (
     <Callout
@@ -24,7 +23,7 @@ const PendingPayment = ({ paymentId, className }) => {
         look="quiet"
         className="mt-2"
         style={{ backgroundColor: colours.page }}
-        label={t(canResume ? "payments.resume" : "payments.viewPayment")}
+        label={t(payment && canResume(payment) ? "payments.resume" : "payments.viewPayment")}
         onPress={() => openScreen("Payment", { paymentId })}
       />
     </Callout>

@@ -1,9 +1,11 @@
 import { dayLabel } from "@portal/domain/dates";
 import { t } from "i18next";
 
-export function dueLabel({ dueDate, expectedDate }) {
-  if (dueDate) return t("payments.dueOn", { day: dayLabel(dueDate) });
-  return expectedDate
-    ? t("payments.expected", { day: dayLabel(expectedDate) })
-    : t("payments.notDemanded");
+export function dueLabel({ dueDate, expectedDate, step, status, isOverdue }) {
+  if (dueDate) {
+    return t(isOverdue ? "payments.wasDue" : "payments.dueOn", { day: dayLabel(dueDate) });
+  }
+  if (status === "paid") return t("payments.paidEarly");
+  if (expectedDate) return t("payments.expected", { day: dayLabel(expectedDate) });
+  return t(step ? `payments.atStep.${step}` : "payments.notDemanded");
 }

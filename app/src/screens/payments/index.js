@@ -3,11 +3,13 @@ import InstalmentScreen from "./InstalmentScreen";
 import NextInstalmentCard from "./NextInstalmentCard";
 import PaymentScreen from "./PaymentScreen";
 import PaymentsScreen from "./PaymentsScreen";
+import TdsProofScreen from "./TdsProofScreen";
 
 export default {
   screens: {
     Payments: { component: PaymentsScreen, path: "payments" },
     Instalment: { component: InstalmentScreen, path: "instalments/:instalmentId" },
+    TdsProof: { component: TdsProofScreen, path: "instalments/:instalmentId/tds" },
     Payment: { component: PaymentScreen, path: "payments/:paymentId" },
   },
   homeCards: [{ name: "instalments", order: 20, component: NextInstalmentCard }],

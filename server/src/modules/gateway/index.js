@@ -1,6 +1,11 @@
+import * as z from "zod";
 import { MINUTE } from "@portal/domain/dates";
+import { PAYMENT_STATUSES } from "@portal/domain/payments";
+import { Problem } from "@portal/domain/problems";
+import { staffWith } from "#modules/access/service";
+import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
-import { chaseCheckouts, receiveCallback } from "./service.js";
+import { askGateway, chaseCheckouts, receiveCallback } from "./service.js";
 
 const routes = [
   {
@@ -10,11 +15,29 @@ const routes = [
     access: { name: "the gateway, by its signature" },
     response: shapes.done,
     rawBody: true,
+    transaction: false,
     handler: ({ ctx, body, request }) => receiveCallback(ctx, body, request.headers),
+  },
+  {
+    method: "POST",
+    url: "/staff/payments/:id/ask-gateway",
+    summary: "Ask the gateway about a payment",
+    access: staffWith("accounts"),
+    response: z.object({ status: z.enum(PAYMENT_STATUSES) }),
+    transaction: false,
+    async handler({ ctx, params }) {
+      const payment = await rowById(ctx, "payments", params.id);
+      if (!payment.providerRef) {
+        throw new Problem("wrong_state", "This payment never went to the gateway");
+      }
+      const status = await askGateway(ctx, payment);
+      if (status) return { status };
+      throw new Problem("unavailable", "The gateway gave no usable answer. Try again later");
+    },
   },
 ];
 
 export default {
   routes,
-  sweeps: [{ name: "open checkouts", every: 5 * MINUTE, run: chaseCheckouts }],
+  sweeps: [{ name: "open checkouts", every: MINUTE, run: chaseCheckouts }],
 };

@@ -1,10 +1,12 @@
 // The built-in provider. Both directions are JSON, signed as Standard Webhooks.
-import { randomUUID } from "node:crypto";
 import { Webhook } from "standardwebhooks";
 import * as z from "zod";
 import { id, instant, optional, text } from "@portal/domain/fields";
 import { parseOrRefuse, Problem } from "@portal/domain/problems";
-import { callOut } from "#platform/outgoing";
+import { callOut, FailedCall } from "#platform/outgoing";
+import { signedHeaders } from "#platform/webhooks";
+
+const TIMEOUT = 6000;
 
 const checkoutAnswer = z.object({ id: text(200), url: z.url({ protocol: /^https?$/ }) });
 
@@ -18,16 +20,6 @@ const outcome = z.object({
   reason: optional(text(200)),
 });
 
-export function signedHeaders(secret, body, messageId = randomUUID()) {
-  const now = new Date();
-  return {
-    "content-type": "application/json",
-    "webhook-id": messageId,
-    "webhook-timestamp": String(Math.floor(now / 1000)),
-    "webhook-signature": new Webhook(secret).sign(messageId, now, body),
-  };
-}
-
 /** The parsed body, if its signature is right and at most five minutes old. */
 export function verifySigned(secret, rawBody, headers) {
   try {
@@ -37,20 +29,31 @@ export function verifySigned(secret, rawBody, headers) {
   }
 }
 
-export function standardProvider({ url, secret }) {
-  async function call(path, message) {
+// No answer, or a fault on their side. A refusal would only be repeated.
+const isWorthRetrying = (error) => error instanceof FailedCall && !(error.status < 500);
+
+/** Another gateway needs only these three functions. */
+export function standardProvider({ url, secret, timeout = TIMEOUT }) {
+  async function call(path, message, messageId) {
     const body = JSON.stringify(message);
-    return JSON.parse(await callOut(url + path, { headers: signedHeaders(secret, body), body }));
+    const headers = signedHeaders(secret, body, messageId);
+    return JSON.parse(await callOut(url + path, { headers, body, timeout }));
   }
 
   return {
-    startCheckout: async (request) => checkoutAnswer.parse(await call("/checkouts", request)),
+    async startCheckout(request) {
+      // The same message id on every try, so that a lost answer never opens a second checkout.
+      const start = () => call("/checkouts", request, `checkout_${request.paymentId}`);
+      const retry = (error) => (isWorthRetrying(error) ? start() : Promise.reject(error));
+      return checkoutAnswer.parse(await start().catch(retry));
+    },
 
     askStatus: async (checkoutId) => outcome.parse(await call("/status", { checkoutId })),
 
-    verifyCallback: (rawBody, headers) => ({
-      eventId: parseOrRefuse(text(200), headers["webhook-id"] ?? "none"),
-      ...parseOrRefuse(outcome, verifySigned(secret, rawBody, headers)),
-    }),
+    verifyCallback(rawBody, headers) {
+      const message = verifySigned(secret, rawBody, headers);
+      const eventId = parseOrRefuse(text(200), headers["webhook-id"]);
+      return { eventId, ...parseOrRefuse(outcome, message) };
+    },
   };
 }

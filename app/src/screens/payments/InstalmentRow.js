@@ -1,0 +1,42 @@
+import { rupees } from "@portal/domain/money";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import StatusPill from "../../components/StatusPill";
+import Tappable from "../../components/Tappable";
+import { openScreen } from "../../navigation/openScreen";
+import { dueLabel } from "./dueLabel";
+import InstalmentPill from "./InstalmentPill";
+
+const InstalmentRow = ({ instalment }) => {
+  const { t } = useTranslation();
+  const { id, label, amount, paidAmount, outstanding, pendingPaymentId, tds } = instalment;
+  return (
+    <Tappable
+      className="gap-1 border-b border-fill py-4"
+      onPress={() => openScreen("Instalment", { instalmentId: id })}
+    >
+      <View className="flex-row items-start justify-between gap-4">
+        <AppText variant="row" className="flex-1">
+          {label}
+        </AppText>
+        <AppText variant="row">{rupees(amount)}</AppText>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1">
+        <AppText tone="muted">{dueLabel(instalment)}</AppText>
+        <InstalmentPill instalment={instalment} />
+      </View>
+      {paidAmount > 0 && outstanding > 0 && (
+        <AppText tone="muted">
+          {t("payments.paidAndLeft", { paid: rupees(paidAmount), left: rupees(outstanding) })}
+        </AppText>
+      )}
+      {Boolean(pendingPaymentId) && (
+        <StatusPill status="pending" label={t("payments.inProgress")} />
+      )}
+      {tds?.inReview > 0 && <StatusPill status="pending" label={t("payments.tds.beingChecked")} />}
+    </Tappable>
+  );
+};
+
+export default InstalmentRow;

@@ -1,0 +1,40 @@
+import { instantLabel } from "@portal/domain/dates";
+import { rupees } from "@portal/domain/money";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Row from "../../components/Row";
+import SectionTitle from "../../components/SectionTitle";
+import useAccount from "../../hooks/useAccount";
+import useServerData from "../../hooks/useServerData";
+import { openScreen } from "../../navigation/openScreen";
+import PaymentPill from "./PaymentPill";
+
+/** The payments for one instalment or bill that ended without a receipt. */
+const OtherAttempts = ({ targetType, targetId }) => {
+  const { t } = useTranslation();
+  const { data: failed } = useServerData(`${useAccount().unit.path}/payments`, {
+    params: { kind: targetType, targetId },
+    select: ({ items }) => items.filter(({ status }) => status === "failed"),
+  });
+  if (!failed?.length) return null;
+  return (
+    <View>
+      <SectionTitle>{t("payments.attempts")}</SectionTitle>
+      {failed.map((payment) => (
+        <Row
+          key={payment.id}
+          label={rupees(payment.amount)}
+          detail={instantLabel(payment.createdAt)}
+          trailing={
+            <View>
+              <PaymentPill payment={payment} />
+            </View>
+          }
+          onPress={() => openScreen("Payment", { paymentId: payment.id })}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default OtherAttempts;

@@ -1,0 +1,111 @@
+import { Alert, Stack, Typography } from "@mui/material";
+import { dayInIndia } from "@portal/domain/dates";
+import { rupees } from "@portal/domain/money";
+import {
+  CLAIM_METHODS,
+  confirmationInput,
+  METHOD_LABELS,
+  USUAL_BANK_REFERENCE,
+} from "@portal/domain/payments";
+import { TextInput } from "react-admin";
+import { useWatch } from "react-hook-form";
+import { ActionButton } from "../../kit/ActionButton.jsx";
+import { ChoiceInput, DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { BesideProof } from "./Proof.jsx";
+import { RejectButton } from "./RejectButton.jsx";
+
+const GATEWAY_SAYS = {
+  pending: "The gateway says that the checkout is still open",
+  succeeded: "The gateway has the money, and the receipt is issued",
+  failed: "The gateway says that the payment failed",
+};
+
+function warningsOf(payment, { amount, method, bankReference }) {
+  const isByBank = method !== "gateway";
+  return [
+    payment.isReferenceShared && "Another payment has this bank reference. One credit counts once.",
+    isByBank &&
+      bankReference &&
+      !USUAL_BANK_REFERENCE.test(bankReference) &&
+      "This does not look like a usual bank reference.",
+    typeof amount === "number" &&
+      amount !== payment.amount &&
+      `The buyer entered ${rupees(payment.amount)}. The receipt will show ${rupees(amount)}.`,
+    isByBank &&
+      payment.providerRef &&
+      "The buyer also opened the gateway. If that is where the money came from, choose Online payment.",
+  ].filter(Boolean);
+}
+
+function ConfirmationInputs({ payment }) {
+  const typed = useWatch();
+  const methods = [...CLAIM_METHODS, ...(payment.providerRef ? ["gateway"] : [])];
+  return (
+    <BesideProof fileUrl={payment.proofUrl}>
+      <Typography>
+        {payment.payerName}, {payment.unitLabel}, {payment.projectName}: {payment.targetLabel}
+      </Typography>
+      <Typography color="textSecondary" variant="body2" sx={{ mb: 2 }}>
+        Find the credit in the statement first, and enter it as it appears there. Its remarks may
+        say {payment.reference}. Confirming issues the receipt.
+      </Typography>
+      <RupeeInput source="amount" label="Amount received" />
+      <ChoiceInput
+        source="method"
+        values={Object.fromEntries(methods.map((method) => [method, METHOD_LABELS[method]]))}
+      />
+      {typed.method !== "gateway" && <TextInput source="bankReference" />}
+      <DayInput source="receivedOn" />
+      {warningsOf(payment, typed).map((warning) => (
+        <Alert key={warning} severity="warning" sx={{ mb: 1 }}>
+          {warning}
+        </Alert>
+      ))}
+    </BesideProof>
+  );
+}
+
+/** What staff can do to a payment that has not succeeded. */
+export function Decisions({ payment }) {
+  const { status, stage, amount, bankReference, reference } = payment;
+  const isPending = status === "pending";
+  return (
+    <Stack direction="row" spacing={0.5} sx={{ whiteSpace: "nowrap" }}>
+      <ActionButton
+        label={isPending ? "Confirm" : "It arrived"}
+        title={`Confirm ${rupees(amount)}`}
+        submitLabel="Confirm and issue receipt"
+        variant={stage === "claimed" ? "outlined" : "text"}
+        width={payment.proofUrl ? "md" : "sm"}
+        route="POST /staff/payments/:id/confirm"
+        schema={confirmationInput}
+        defaults={{
+          amount,
+          bankReference,
+          method: payment.method ?? (payment.providerRef ? "gateway" : "transfer"),
+          receivedOn: payment.receivedOn ?? dayInIndia(payment.createdAt),
+        }}
+        done="Payment confirmed, and its receipt issued"
+      >
+        <ConfirmationInputs payment={payment} />
+      </ActionButton>
+      {isPending && (
+        <RejectButton
+          title={`Reject ${rupees(amount)}, ${reference}`}
+          route="POST /staff/payments/:id/reject"
+          reason={stage === "claimed" ? "" : "No money reached us for this payment"}
+          done="Payment rejected. The buyer can pay again"
+        />
+      )}
+      {stage === "checkout" && (
+        <ActionButton
+          label="Ask gateway"
+          route="POST /staff/payments/:id/ask-gateway"
+          done={(answer) => GATEWAY_SAYS[answer.status]}
+        >
+          <p>Ask about checkout {payment.providerRef} now, and act on the answer.</p>
+        </ActionButton>
+      )}
+    </Stack>
+  );
+}

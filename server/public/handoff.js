@@ -1,0 +1,114 @@
+const all = (selector) => [...document.querySelectorAll(selector)];
+
+// A gateway refuses to be framed, and a frame may not open another app.
+if (window.top !== window) {
+  for (const element of all("[data-new-tab]")) element.target = element.dataset.newTab;
+}
+
+async function copy(button) {
+  try {
+    await navigator.clipboard.writeText(button.dataset.copy);
+    button.textContent = "Copied";
+  } catch {
+    // There is no clipboard over plain HTTP, and some WebViews refuse it.
+    const field = Object.assign(document.createElement("input"), { value: button.dataset.copy });
+    button.after(field);
+    field.select();
+    button.textContent = document.execCommand("copy") ? "Copied" : "Not copied";
+    field.remove();
+  }
+  setTimeout(() => (button.textContent = "Copy"), 2000);
+}
+
+for (const button of all("[data-copy]")) button.addEventListener("click", () => copy(button));
+
+async function post(url, options) {
+  const unreachable = { message: "That did not reach us. Check your connection and send it again" };
+  const response = await fetch(url, { method: "POST", ...options }).catch(() => null);
+  const answer = await response?.json().catch(() => null);
+  if (response?.ok && answer) return answer;
+  throw answer ?? unreachable;
+}
+
+/** Keeps what is typed while the payer is away in their bank's app and this page is reloaded. */
+function draftOf(form) {
+  const key = `claim ${form.dataset.draft}`;
+  const tolerant = (use) => () => {
+    try {
+      return use(sessionStorage);
+    } catch {
+      return null; // Storage is switched off.
+    }
+  };
+  return {
+    read: tolerant((storage) => JSON.parse(storage.getItem(key))),
+    save: tolerant((storage) => storage.setItem(key, JSON.stringify([...new FormData(form)]))),
+    discard: tolerant((storage) => storage.removeItem(key)),
+  };
+}
+
+function setUpClaim(form) {
+  const { bankReference, proofUrl: proof, method } = form.elements;
+  const [fields, dialog] = [form.querySelector(".fields"), document.querySelector("dialog")];
+  const { path } = form.dataset;
+  const draft = draftOf(form);
+  let proofUrl = null;
+
+  function warnIfOdd() {
+    const typed = bankReference.value.replace(/\s/g, "").toUpperCase();
+    const isUsual = !typed || new RegExp(bankReference.dataset.usual).test(typed);
+    document.querySelector("#odd").hidden = isUsual;
+  }
+
+  function showFaults(faults) {
+    for (const line of all(".fault")) {
+      const name = line.id.replace("-fault", "");
+      line.textContent = faults[name] ?? "";
+      form.elements[name]?.setAttribute("aria-invalid", name in faults);
+    }
+    form.querySelector("[aria-invalid=true]")?.focus();
+  }
+
+  async function uploadProof([file]) {
+    const refuse = ({ message }) => Promise.reject({ fields: { proofUrl: message } });
+    if (file.size > proof.dataset.limit) return refuse({ message: "This file is too large" });
+    const body = new FormData();
+    body.append("file", file);
+    return (await post(`${path}/proof`, { body }).catch(refuse)).fileUrl;
+  }
+
+  async function send(event) {
+    event.preventDefault();
+    const typed = Object.fromEntries(new FormData(form));
+    fields.disabled = true;
+    try {
+      if (proof.files.length > 0) proofUrl ??= await uploadProof(proof.files);
+      const body = JSON.stringify({ ...typed, proofUrl });
+      await post(`${path}/claim`, { body, headers: { "content-type": "application/json" } });
+      draft.discard();
+      location.reload();
+    } catch (refusal) {
+      fields.disabled = false;
+      showFaults(refusal.fields ?? { form: refusal.message });
+    }
+  }
+
+  for (const [name, value] of draft.read() ?? []) {
+    if (form.elements[name]) form.elements[name].value = value;
+  }
+  warnIfOdd();
+  if (bankReference.value) dialog?.showModal();
+  form.addEventListener("input", draft.save);
+  form.addEventListener("submit", send);
+  proof.addEventListener("change", () => (proofUrl = null));
+  // On a pause, not on leaving the field, which would move the button from under the thumb.
+  let pause;
+  bankReference.addEventListener("input", () => {
+    clearTimeout(pause);
+    pause = setTimeout(warnIfOdd, 800);
+  });
+  document.querySelector("#open-claim")?.addEventListener("click", () => dialog.showModal());
+  document.querySelector("[href^='upi:']")?.addEventListener("click", () => (method.value = "upi"));
+}
+
+all("#claim").forEach(setUpClaim);
