@@ -6,11 +6,15 @@ import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { MINUTE } from "@portal/domain/dates";
 import { Problem } from "@portal/domain/problems";
 import { identifyLiveUser } from "#modules/access/service";
 import { errorHandler } from "#platform/failures";
+import { addRateLimit } from "#platform/rateLimit";
 import { addRoute, serializerCompiler, validatorCompiler } from "#platform/routing";
 import { serveFrontEnds } from "./frontEnds.js";
+
+const SLOWEST_UPLOAD = 10 * MINUTE;
 
 function securityHeaders({ isDemo, publicUrl }) {
   const isHttps = publicUrl?.startsWith("https:") ?? false;
@@ -39,6 +43,9 @@ export async function buildApp(ctx) {
     // Paths hold signed links, so they stay out of the log.
     logController: new LogController({ disableRequestLogging: true }),
     exposeHeadRoutes: false,
+    trustProxy: ctx.config.trustedProxies,
+    requestTimeout: SLOWEST_UPLOAD,
+    connectionTimeout: SLOWEST_UPLOAD,
     routerOptions: { maxParamLength: 1000 },
   });
   app.decorateRequest("actor", null).decorateRequest("answersWithPage", false);
@@ -49,6 +56,7 @@ export async function buildApp(ctx) {
   await app.register(helmet, securityHeaders(ctx.config));
   if (ctx.config.isDemo) await app.register(cors, { methods: "GET,POST,PUT,DELETE" });
   await app.register(cookie).register(formBody).register(multipart);
+  if (ctx.config.rateLimit) await addRateLimit(app, ctx.config.rateLimit);
   await app.register(swagger, {
     openapi: { info: { title: "Residential Community Portal API", version: "1" } },
     transform: jsonSchemaTransform,

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { createRequire } from "node:module";
 import { Argument, program } from "commander";
 
 // Each command loads only what it needs.
@@ -7,7 +8,23 @@ const run =
   async (...input) =>
     (await import(`./commands/${name}.js`)).default(...input);
 
-program.name("residential-portal").description("A portal for homebuyers and residents");
+function loadSettings() {
+  const { settings } = program.opts();
+  if (!settings) return;
+  try {
+    process.loadEnvFile(settings);
+  } catch (error) {
+    throw new Error(`The settings file ${settings} cannot be read (${error.code})`);
+  }
+}
+
+program
+  .name("residential-portal")
+  .description("A portal for homebuyers and residents")
+  .version(createRequire(import.meta.url)("../../package.json").version)
+  .option("--settings <file>", "read settings from a file of NAME=value lines")
+  .configureHelp({ showGlobalOptions: true })
+  .hook("preAction", loadSettings);
 
 program
   .command("demo")
@@ -15,6 +32,25 @@ program
   .action(run("demo"));
 
 program.command("serve").description("run for real, on PostgreSQL").action(run("serve"));
+
+program
+  .command("create-admin")
+  .description("make the first admin, or recover a lost one, and print a one-time password")
+  .requiredOption("--email <address>", "the address that they sign in with")
+  .option("--name <name>", "their name, for a new account")
+  .action(run("createAdmin"));
+
+program
+  .command("backup")
+  .description("copy the database and files, while the portal runs")
+  .argument("<folder>", "a folder that does not exist yet")
+  .action(run("backup"));
+
+program
+  .command("restore")
+  .description("put a backup into an empty database")
+  .argument("<folder>", "a folder that backup made")
+  .action(run("restore"));
 
 program
   .command("check")

@@ -1,45 +1,140 @@
 import { resolve } from "node:path";
 import * as z from "zod";
 
-const url = z.url({ protocol: /^https?$/, error: "must be an http or https address" });
-const origin = url.transform((value) => value.replace(/\/+$/, ""));
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const SMS_PLACEHOLDERS = ["phone", "digits", "national", "code", "message"];
 
-const jsonObject = z.string().transform((value, { issues }) => {
+const required = (message) => (issue) => (issue.input === undefined ? "is required" : message);
+
+const url = z.url({
+  protocol: /^https?$/,
+  error: required("must be an http or https address"),
+  abort: true,
+});
+const outgoingUrl = url.refine(
+  (value) => !new URL(value).username,
+  "must not hold a user name or password",
+);
+const origin = url
+  .refine((value) => new URL(value).href === `${new URL(value).origin}/`, "must have no path")
+  .transform((value) => new URL(value).origin);
+
+const databaseUrl = z
+  .string("is required")
+  .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database");
+
+function wholeNumber(min, max) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
+
+const oneOf = (...values) => z.enum(values, `must be one of ${values.join(", ")}`);
+
+const webhookSecret = z
+  .string()
+  .regex(
+    /^(whsec_)?([A-Za-z0-9+/]{4}){8,}([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/,
+    "must be at least 24 bytes in base64, as from `openssl rand -base64 32`",
+  );
+
+const headers = z.string().transform((value, { issues }) => {
   try {
-    return z.record(z.string(), z.string()).parse(JSON.parse(value));
+    return Object.fromEntries(
+      new Headers(z.record(z.string(), z.string()).parse(JSON.parse(value))),
+    );
   } catch {
-    issues.push({ code: "custom", input: value, message: "must be a JSON object of text values" });
+    issues.push({ code: "custom", input: value, message: "must be a JSON object of headers" });
   }
 });
 
+const template = (schema) =>
+  schema.refine(
+    (value) =>
+      [...value.matchAll(/\{\{(.*?)\}\}/g)].every(([, name]) => SMS_PLACEHOLDERS.includes(name)),
+    `may use only these placeholders: ${SMS_PLACEHOLDERS.join(", ")}`,
+  );
+
+const proxy = z.union([
+  oneOf("loopback", "uniquelocal"),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxies = z
+  .string()
+  .transform((value) => (value === "none" ? [] : value.split(",").map((part) => part.trim())))
+  .refine(
+    (parts) => parts.every((part) => proxy.safeParse(part).success),
+    "must be none, or a list of loopback, uniquelocal, addresses and ranges",
+  );
+
 const common = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number("must be a number").int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: z.string().default("data"),
-  DATABASE_URL: z.string().optional(),
+  DATABASE_URL: databaseUrl.optional(),
+  DATABASE_CONNECTIONS: wholeNumber(4, 200).default(12),
   PUBLIC_URL: origin.optional(),
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("warn"),
+  TRUST_PROXY: proxies.default(["loopback"]),
+  LOG_LEVEL: oneOf("silent", "error", "warn", "info", "debug").default("warn"),
 });
 
 const live = common.extend({
-  DATABASE_URL: z.string("is required"),
-  PUBLIC_URL: origin,
+  DATABASE_URL: databaseUrl,
+  PUBLIC_URL: origin.refine(
+    (value) => value.startsWith("https:") || LOOPBACK.test(new URL(value).hostname),
+    "must start with https://, unless it is this machine's loopback address",
+  ),
   SECRET: z.string("is required").min(32, "must have at least 32 characters"),
-  SMS_URL: z.string().optional(),
-  SMS_HEADERS: jsonObject.default({ "content-type": "application/json" }),
-  SMS_BODY: z.string().default('{"to":"{{phone}}","text":"{{message}}"}'),
-  GATEWAY_URL: origin.optional(),
-  GATEWAY_SECRET: z.string().optional(),
-  PUSH_RELAY_URL: url.optional(),
-  PUSH_RELAY_SECRET: z.string().optional(),
+  RATE_LIMIT: wholeNumber(0, 1_000_000).default(1200),
+  SMS_URL: template(outgoingUrl).optional(),
+  SMS_METHOD: oneOf("POST", "GET").default("POST"),
+  SMS_HEADERS: headers.default({}),
+  SMS_BODY: template(z.string()).default('{"to":"{{phone}}","text":"{{message}}"}'),
+  SMS_MESSAGE: template(z.string())
+    .refine((value) => value.includes("{{code}}"), "must contain {{code}}")
+    .default("{{code}} is your sign-in code. It lasts 5 minutes. Do not share it."),
+  SMS_SUCCESS_TEXT: z.string().optional(),
+  GATEWAY_URL: outgoingUrl.transform((value) => value.replace(/\/+$/, "")).optional(),
+  GATEWAY_SECRET: webhookSecret.optional(),
+  PUSH_RELAY_URL: outgoingUrl.optional(),
+  PUSH_RELAY_SECRET: webhookSecret.optional(),
+  S3_URL: origin.optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, "must be a bucket's name")
+    .optional(),
+  S3_ACCESS_KEY: z.string().optional(),
+  S3_SECRET_KEY: z.string().optional(),
+  S3_REGION: z.string().default("us-east-1"),
 });
+
+export const SETTING_NAMES = Object.keys(live.shape);
+
+const SET_TOGETHER = [
+  ["GATEWAY_URL", "GATEWAY_SECRET"],
+  ["PUSH_RELAY_URL", "PUSH_RELAY_SECRET"],
+  ["S3_URL", "S3_BUCKET", "S3_ACCESS_KEY", "S3_SECRET_KEY"],
+];
+
+const missingPartners = (given) =>
+  SET_TOGETHER.flatMap((names) => {
+    const present = names.find((name) => given[name]);
+    const absent = present ? names.filter((name) => !given[name]) : [];
+    return absent.map((name) => `${name} is required, because ${present} is set`);
+  });
 
 /** Settings for `mode`, "demo" or "live". Throws a message that names each bad setting. */
 export function readConfig(mode, environment = process.env) {
   const isDemo = mode === "demo";
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data: env, error } = (isDemo ? common : live).safeParse(given);
-  if (error) throw new Error(error.issues.map((it) => `${it.path[0]} ${it.message}`).join("\n"));
+  const faults = [
+    ...(error?.issues.map(({ path, message }) => `${path[0]} ${message}`) ?? []),
+    ...(isDemo ? [] : missingPartners(given)),
+  ];
+  if (faults.length > 0) throw new Error(faults.join("\n"));
   return {
     mode,
     isDemo,
@@ -47,11 +142,28 @@ export function readConfig(mode, environment = process.env) {
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
+    databaseConnections: env.DATABASE_CONNECTIONS,
     publicUrl: env.PUBLIC_URL,
+    trustedProxies: env.TRUST_PROXY,
+    rateLimit: env.RATE_LIMIT,
     logLevel: env.LOG_LEVEL,
     secret: env.SECRET,
-    sms: env.SMS_URL && { url: env.SMS_URL, headers: env.SMS_HEADERS, body: env.SMS_BODY },
+    sms: env.SMS_URL && {
+      url: env.SMS_URL,
+      method: env.SMS_METHOD,
+      headers: { "content-type": "application/json", ...env.SMS_HEADERS },
+      body: env.SMS_BODY,
+      message: env.SMS_MESSAGE,
+      successText: env.SMS_SUCCESS_TEXT,
+    },
     gateway: env.GATEWAY_URL && { url: env.GATEWAY_URL, secret: env.GATEWAY_SECRET },
     pushRelay: env.PUSH_RELAY_URL && { url: env.PUSH_RELAY_URL, secret: env.PUSH_RELAY_SECRET },
+    s3: env.S3_URL && {
+      url: env.S3_URL,
+      bucket: env.S3_BUCKET,
+      accessKey: env.S3_ACCESS_KEY,
+      secretKey: env.S3_SECRET_KEY,
+      region: env.S3_REGION,
+    },
   };
 }

@@ -29,6 +29,9 @@ const singlePageApp = (root) => async (scope) => {
 export async function serveFrontEnds(app) {
   await app.register(singlePageApp(folder("../../app/dist")), { prefix: "/app" });
   await app.register(singlePageApp(folder("../../console/dist")), { prefix: "/console" });
+  if (!app.hasRoute({ method: "GET", url: "/" })) {
+    app.get("/", { schema: { hide: true } }, (request, reply) => reply.redirect("/app/"));
+  }
   const assets = {
     "/assets": folder("../public"),
     "/assets/pdfjs": dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json")),

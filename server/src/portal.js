@@ -1,49 +1,73 @@
 import { join } from "node:path";
-import pino from "pino";
 import { createClock } from "#platform/clock";
 import { createContext } from "#platform/context";
 import { openDatabase } from "#platform/database";
 import { openFileStore } from "#platform/fileStore";
 import { openJobs } from "#platform/jobs";
 import { createLive } from "#platform/live";
+import { createLog } from "#platform/log";
 import { migrate } from "#platform/migrate";
 import { fixSetting } from "#platform/settings";
+import { checkStamp } from "#platform/stamp";
 import { createSweeps } from "#platform/sweeps";
 import { createTokens, randomToken } from "#platform/tokens";
 import { buildApp } from "./app.js";
 import { loadModules } from "./modules.js";
 
-async function prepare(db, config) {
+const GRACE_FOR_REQUESTS = 10_000;
+
+async function prepare({ db, pool }, config, jobOptions) {
+  // Before migrating, so that a demo of another release cannot alter a live database.
+  await checkStamp(pool, config.mode);
   await migrate(db);
-  const stamp = await fixSetting({ db }, "mode", config.mode);
-  if (stamp !== config.mode) {
-    throw new Error(`This is a ${stamp} database, so ${config.mode} mode will not use it`);
-  }
-  return config.isDemo ? fixSetting({ db }, "demoSecret", randomToken()) : config.secret;
+  await fixSetting({ db }, "mode", config.mode);
+  const secret = config.secret ?? (await fixSetting({ db }, "demoSecret", randomToken()));
+  return { secret, jobs: await openJobs({ pool, ...jobOptions }) };
+}
+
+function explainListenFailure(error, { host, port }) {
+  if (error.syscall !== "listen" && error.syscall !== "getaddrinfo") return error;
+  const reason = error.code === "EADDRINUSE" ? "another program is using it" : error.code;
+  return new Error(`HOST and PORT name ${host}:${port}, which cannot be used: ${reason}`);
+}
+
+/** Lets requests in progress finish for a while, and then cuts whatever is still connected. */
+async function stopAnswering(app, live) {
+  const closed = app.close();
+  const deadline = Date.now() + GRACE_FOR_REQUESTS;
+  const timer = setInterval(() => {
+    live.hangUp();
+    if (Date.now() < deadline) app.server.closeIdleConnections();
+    else app.server.closeAllConnections();
+  }, 20);
+  await closed.finally(() => clearInterval(timer));
 }
 
 /** Opens the database and every part of the platform. Nothing listens or runs until asked. */
 export async function openPortal(config, { extraModules, clock = createClock() } = {}) {
-  const log = pino({ level: config.logLevel });
-  const folder = join(config.dataDir, "database");
-  const [database, parts] = await Promise.all([
-    openDatabase({ url: config.databaseUrl, folder, log }),
+  const log = createLog(config);
+  const { databaseUrl: url, databaseConnections: connections } = config;
+  const [database, parts, store] = await Promise.all([
+    openDatabase({ url, connections, folder: join(config.dataDir, "database"), log }),
     loadModules(extraModules),
+    openFileStore(config, log),
   ]);
-  const secret = await prepare(database.db, config).catch(async (error) => {
-    await database.close();
-    throw error;
-  });
+  const { secret, jobs } = await database
+    .exclusively(() => prepare(database, config, { handlers: parts.jobs, log }))
+    .catch(async (error) => {
+      await database.close();
+      throw error;
+    });
   const ctx = createContext({
     config,
     clock,
     log,
     parts,
+    store,
+    jobs,
     db: database.db,
     tokens: createTokens({ secret, clock }),
-    store: openFileStore({ folder: join(config.dataDir, "files"), log }),
-    live: createLive(),
-    jobs: await openJobs({ pool: database.pool, handlers: parts.jobs, log }),
+    live: createLive(url && config.mode === "live" && { url, pool: database.pool, log }),
   });
   const sweeps = createSweeps(ctx, parts.sweeps);
   let app;
@@ -55,20 +79,22 @@ export async function openPortal(config, { extraModules, clock = createClock() }
     /** Starts answering requests, and returns the address. */
     async listen() {
       app = await buildApp(ctx);
-      config.localUrl = await app.listen({ host: config.host, port: config.port });
+      config.localUrl = await app
+        .listen({ host: config.host, port: config.port })
+        .catch((error) => Promise.reject(explainListenFailure(error, config)));
       return config.publicUrl ?? config.localUrl;
     },
 
     startWork() {
-      ctx.jobs.start(ctx);
+      jobs.start(ctx);
       sweeps.start();
     },
 
     async close() {
-      ctx.live.close();
-      await app?.close();
+      if (app) await stopAnswering(app, ctx.live);
       await sweeps.close();
-      await ctx.jobs.close();
+      await jobs.close();
+      await ctx.live.close();
       await database.close();
     },
   };

@@ -3,7 +3,7 @@ import { html, page, pageHeaders } from "./page.js";
 
 const CODES_BY_STATUS = { 404: "not_found", 413: "too_large", 429: "too_many" };
 const CONNECTION_LOST =
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)|Connection terminated|not queryable|timeout exceeded/;
+  /^(08|40|53|57|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)|Connection terminated|not queryable|timeout exceeded/;
 
 function databaseProblem(error, constraints) {
   const known = constraints[error.constraint];
@@ -33,7 +33,7 @@ function toProblem(error, constraints) {
 /** `constraints` maps a database constraint's name to `{code, field, message}`. */
 export const errorHandler = (ctx, constraints) => (error, request, reply) => {
   const problem = toProblem(error, constraints);
-  if (problem.status >= 500) request.log.error({ err: error }, "Request failed");
+  if (problem.status >= 500) request.log.error({ err: error, req: request }, "Request failed");
   reply
     .code(problem.status)
     .header("cache-control", "no-store")

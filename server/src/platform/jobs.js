@@ -67,14 +67,23 @@ export async function openJobs({ pool, handlers, log }) {
   return {
     drain,
 
-    /** Queues one job for each item. */
-    async enqueue(ctx, name, items) {
+    /** Queues one job for each item, to run now or after `delay` milliseconds. */
+    async enqueue(ctx, name, items, { delay } = {}) {
       if (items.length === 0) return;
       const { lane = "urgent" } = handlers[name];
       const executeSql = (text, values) => ctx.db.executeQuery(CompiledQuery.raw(text, values));
-      const jobs = items.map((data) => ({ name: lane, data: { name, data } }));
+      const startAfter = delay && new Date(Date.now() + delay).toISOString();
+      const jobs = items.map((data) => ({ name: lane, data: { name, data }, startAfter }));
       await boss.insert(jobs, { db: { executeSql } });
       ctx.afterCommit(() => worker && wake(worker.ctx, lane));
+    },
+
+    /** How many jobs wait, and how many were given up in the last 12 hours. */
+    async backlog() {
+      const { rows } = await pool.query(`select
+        count(*) filter (where state < 'completed') as waiting,
+        count(*) filter (where state = 'failed') as failed from pgboss.job`);
+      return rows[0];
     },
 
     start(ctx) {

@@ -1,15 +1,23 @@
 import { Server } from "socket.io";
+import { shareBetweenProcesses } from "./liveRelay.js";
 
 /**
  * Live events go to people, never to groups: whoever sends one asks the database who may hear it.
+ * With `shared`, which is `{url, pool, log}`, they reach people connected to other processes too.
  */
-export function createLive() {
+export function createLive(shared) {
   const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });
+  const connections = new Set();
+  let stopSharing;
 
   return {
     /** `identify(token)` gives `{userId, sessionId}` or throws. */
     attach(httpServer, identify) {
+      if (shared) stopSharing = shareBetweenProcesses(io, shared);
       io.attach(httpServer);
+      httpServer.on("upgrade", (request, connection) => {
+        connections.add(connection.once("close", () => connections.delete(connection)));
+      });
       io.use((socket, next) => {
         identify(socket.handshake.auth.token).then(
           ({ userId, sessionId }) => {
@@ -32,6 +40,12 @@ export function createLive() {
       ctx.afterCommit(() => io.in(userOrSessionId).disconnectSockets(true));
     },
 
-    close: () => io.engine?.close(),
+    /** Cuts every connection: a phone that has lost its signal would never answer a goodbye. */
+    hangUp() {
+      io.engine?.close();
+      for (const connection of connections) connection.destroy();
+    },
+
+    close: () => stopSharing?.(),
   };
 }

@@ -57,6 +57,7 @@ function schemaOf(route) {
  *   query, body, headers, params   zod schemas
  *   response     a zod schema, or the media type of a page or file
  *   handler({ctx, actor, params, query, body, request, reply, ...what access loaded})
+ *   before(call)  a check that runs ahead of the transaction, so that failed tries are counted
  *   transaction  false for a write that must not run in one transaction
  *   rawBody      true to get the body as text, for checking a signature
  *   status, options   the success status; further Fastify route options
@@ -91,10 +92,17 @@ export function addRoute(app, root, route) {
     // Before the body is read, so that a stranger's upload is never accepted.
     async onRequest(request, reply) {
       request.answersWithPage = response === "text/html";
-      request.actor = await access.identify?.(root, request);
+      try {
+        request.actor = await access.identify?.(root, request);
+      } finally {
+        if (app.limitRate) await app.limitRate(request, reply);
+      }
       reply.code(status).header("cache-control", "no-store");
     },
     async handler(request, reply) {
+      if (route.before) {
+        await route.before({ ctx: root, actor: request.actor, body: request.body, request });
+      }
       const result = await (isWrite && route.transaction !== false
         ? root.transact((ctx) => run(ctx, request, reply))
         : run(root, request, reply));

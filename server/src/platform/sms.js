@@ -1,18 +1,43 @@
-import { callOut } from "./outgoing.js";
+import escapeHtml from "escape-html";
+import { callOut, FailedCall, reportFailedCall } from "./outgoing.js";
 
-const fill = (template, values, encode) =>
+const fill = (template, values, encode = String) =>
   template.replace(/\{\{(\w+)\}\}/g, (whole, name) => encode(values[name] ?? whole));
 
-const insideJsonString = (value) => JSON.stringify(value).slice(1, -1);
+function encoderFor(contentType) {
+  if (contentType.includes("json")) return (value) => JSON.stringify(value).slice(1, -1);
+  if (contentType.includes("xml")) return escapeHtml;
+  return contentType.includes("urlencoded") ? encodeURIComponent : String;
+}
 
-/** Sends a sign-in code through the HTTP request that the operator configured. */
-export async function sendCodeBySms(ctx, phone, code) {
-  const { url, headers, body } = ctx.config.sms;
-  const message = `${code} is your sign-in code. It lasts 5 minutes. Do not share it.`;
-  const values = { phone, code, message };
-  const isJson = new Headers(headers).get("content-type")?.includes("json");
-  await callOut(fill(url, values, encodeURIComponent), {
+async function attempt(sms, phone, code) {
+  if (!sms) throw new FailedCall("SMS_URL is not set");
+  const { url, method, headers, body, message, successText } = sms;
+  const values = { phone, code, digits: phone.slice(1), national: phone.replace(/^\+(91)?/, "") };
+  values.message = fill(message, values);
+  const answer = await callOut(fill(url, values, encodeURIComponent), {
+    method,
     headers,
-    body: fill(body, values, isJson ? insideJsonString : encodeURIComponent),
+    body: method === "GET" ? undefined : fill(body, values, encoderFor(headers["content-type"])),
   });
+  // Many gateways answer 200 and put the refusal in the body.
+  if (successText && !answer.includes(successText)) {
+    const reason = `${new URL(url).host} answered without the text in SMS_SUCCESS_TEXT`;
+    throw Object.assign(new FailedCall(reason), { status: 200 });
+  }
+}
+
+/**
+ * Sends a sign-in code through the HTTP request that the operator configured. Gives the reason
+ * if it fails, which staff also see. The same code twice is harmless, so an outage gets a retry.
+ */
+export async function sendCodeBySms(ctx, phone, code) {
+  const send = () => attempt(ctx.config.sms, phone, code);
+  try {
+    await send().catch((error) => (error.status < 500 ? Promise.reject(error) : send()));
+    return { failure: null };
+  } catch (error) {
+    await reportFailedCall(ctx, "sms", error);
+    return { failure: error.message };
+  }
 }

@@ -23,6 +23,14 @@ export async function throttle(ctx, key, rule) {
   if (!(await isWithinLimit(ctx, key, rule))) throw new Problem("too_many", rule.message);
 }
 
+/** Gives back uses that turned out honest, so that only wasted attempts add up. */
+export const refundThrottle = (ctx, key, uses = 1) =>
+  ctx.db
+    .updateTable("throttles")
+    .set({ used: sql`greatest(used - ${uses}, 0)` })
+    .where("key", "=", key)
+    .execute();
+
 export const resetThrottle = (ctx, key) =>
   ctx.db.deleteFrom("throttles").where("key", "=", key).execute();
 

@@ -4,6 +4,7 @@ import { DAY, HOUR } from "@portal/domain/dates";
 import { enquiryInput } from "@portal/domain/signIn";
 import { anyone, anyStaff } from "#modules/access/service";
 import { countOf, insertRow, updateRow } from "#platform/queries";
+import { addressOf } from "#platform/rateLimit";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { throttle } from "#platform/throttle";
@@ -22,7 +23,7 @@ const routes = [
     response: shapes.done,
     async handler({ ctx, body, request }) {
       await throttle(ctx, `enquiry:${body.phone}`, PER_NUMBER);
-      await throttle(ctx, `enquiry:${request.ip}`, PER_ADDRESS);
+      await throttle(ctx, `enquiry:${addressOf(request)}`, PER_ADDRESS);
       await insertRow(ctx, "enquiries", { ...body, createdAt: ctx.clock.now() });
     },
   },

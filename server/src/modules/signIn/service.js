@@ -1,2 +1,1 @@
-export { makeCode } from "./codes.js";
 export { signOutEverywhere, startSession } from "./sessions.js";

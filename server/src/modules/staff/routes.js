@@ -1,9 +1,16 @@
 import * as z from "zod";
-import { email } from "@portal/domain/fields";
+import { MINUTE } from "@portal/domain/dates";
 import { STAFF_ROLES } from "@portal/domain/homes";
+import { passwordChangeInput, staffSignInInput } from "@portal/domain/staff";
 import { anyone, anyStaff, STAFF_COOKIE } from "#modules/access/service";
+import { addressOf } from "#platform/rateLimit";
 import * as shapes from "#platform/shapes";
-import { checkPassword, startStaffSession } from "./service.js";
+import { refundThrottle, throttle } from "#platform/throttle";
+import { changePassword, checkPassword, confirmPassword } from "./passwords.js";
+import { endStaffSessions } from "./sessions.js";
+import { continueSignIn, SIGN_IN_STEPS } from "./signIn.js";
+
+const WRONG_PASSWORDS_PER_ADDRESS = { limit: 100, per: 15 * MINUTE };
 
 const cookieOptions = ({ config }) => ({
   path: "/",
@@ -32,12 +39,34 @@ export const routes = [
     url: "/staff/sign-in",
     summary: "Sign in to the console",
     access: anyone,
-    body: z.object({ email, password: z.string("Required").min(1, "Required").max(200) }),
-    response: shapes.done,
+    body: staffSignInInput,
+    response: z.object({
+      next: z.enum(SIGN_IN_STEPS),
+      key: shapes.text.optional(),
+      qrCode: shapes.text.optional(),
+    }),
     transaction: false,
-    async handler({ ctx, body, reply }) {
-      const { token } = await startStaffSession(ctx, (await checkPassword(ctx, body)).id);
-      reply.setCookie(STAFF_COOKIE, token, cookieOptions(ctx));
+    async handler({ ctx, body, request, reply }) {
+      const address = `staff sign-in:${addressOf(request)}`;
+      await throttle(ctx, address, WRONG_PASSWORDS_PER_ADDRESS);
+      const account = await checkPassword(ctx, body);
+      await refundThrottle(ctx, address);
+      const { token, ...step } = await continueSignIn(ctx, account, body);
+      if (token) reply.setCookie(STAFF_COOKIE, token, cookieOptions(ctx));
+      return step;
+    },
+  },
+  {
+    method: "POST",
+    url: "/staff/me/password",
+    summary: "Change own password",
+    access: anyStaff,
+    body: passwordChangeInput,
+    response: shapes.done,
+    before: ({ ctx, actor, body }) => confirmPassword(ctx, actor, body.password),
+    async handler({ ctx, actor, body }) {
+      await endStaffSessions(ctx, actor.staffId, { exceptTokenHash: actor.tokenHash });
+      return changePassword(ctx, actor.staffId, body);
     },
   },
   {

@@ -3,6 +3,8 @@ import * as z from "zod";
 import { anyone } from "#modules/access/service";
 import { developerOf } from "#modules/developer/service";
 import * as shapes from "#platform/shapes";
+import { failedCallRoutes, failedCallsWaiting } from "./failedCalls.js";
+import { staffRoutes } from "./staffRoutes.js";
 
 const routes = [
   {
@@ -34,4 +36,7 @@ const routes = [
   },
 ];
 
-export default { routes };
+export default {
+  routes: [...routes, ...staffRoutes, ...failedCallRoutes],
+  waitingWork: { failedCalls: failedCallsWaiting },
+};

@@ -1,0 +1,26 @@
+// A database is stamped demo or live when it is made. These checks only read it.
+
+/** `client` is a pg client or pool. */
+export async function tablesOf(client) {
+  const { rows } = await client.query(
+    "select tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
+  );
+  return rows.map((row) => row.tablename);
+}
+
+/** Refuses the other mode's database, and another program's. Gives the stamp, if there is one. */
+export async function checkStamp(client, mode) {
+  const tables = await tablesOf(client);
+  if (tables.length > 0 && !tables.includes("kysely_migration")) {
+    throw new Error("DATABASE_URL names a database that holds other tables. Use an empty one");
+  }
+  if (!tables.includes("settings")) return undefined;
+  const stamp = (await client.query("select value from settings where key = 'mode'")).rows[0]
+    ?.value;
+  if (stamp && stamp !== mode) {
+    throw new Error(
+      `This is a ${stamp} database, so ${mode} mode will not use it. Check DATABASE_URL`,
+    );
+  }
+  return stamp;
+}
