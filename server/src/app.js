@@ -19,6 +19,8 @@ const SLOWEST_UPLOAD = 10 * MINUTE;
 function securityHeaders({ isDemo, publicUrl }) {
   const isHttps = publicUrl?.startsWith("https:") ?? false;
   const directives = {
+    // pdf.js decodes scanned pages with WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     fontSrc: ["'self'", "data:"],
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", "data:", "blob:"],

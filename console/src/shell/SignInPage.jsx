@@ -1,9 +1,15 @@
 import { Alert, Box, Button, Card, Stack, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
-import { Form, PasswordInput, TextInput, useLogin } from "react-admin";
+import { useState } from "react";
+import { Form, useLogin } from "react-admin";
 import icon from "../../../server/public/icon.svg";
+import { callApi } from "../api.js";
+import { checkedBy } from "../kit/formPages.jsx";
 import { useApi } from "../kit/hooks.js";
 import { DemoBadge } from "./DemoBadge.jsx";
+import { SIGN_IN_STEPS } from "./signInSteps.jsx";
+
+const FIRST_STEP = { next: "password" };
 
 function DemoAccounts({ onChoose }) {
   const { data } = useApi("/demo/staff");
@@ -26,31 +32,63 @@ function DemoAccounts({ onChoose }) {
 export function SignInPage() {
   const login = useLogin();
   const { data: about } = useApi("/about");
-  const { mutate, error, isPending } = useMutation({ mutationFn: (values) => login(values) });
+  const [step, setStep] = useState(FIRST_STEP);
+  const { title, submitLabel, schema, Inputs } = SIGN_IN_STEPS[step.next];
+
+  const { mutate, error, isPending, reset } = useMutation({
+    async mutationFn(values) {
+      const sent = { ...step.credentials, ...values };
+      const answer = await callApi("POST", "/staff/sign-in", sent);
+      if (answer.next === "done") return login();
+      const credentials = { email: sent.email, password: sent.newPassword ?? sent.password };
+      return setStep({ ...answer, credentials });
+    },
+  });
+
   return (
     <Box
       component="main"
       sx={{ minHeight: "100vh", display: "grid", placeItems: "center", fontFamily: "system-ui" }}
     >
-      <Card component={Stack} spacing={2} sx={{ width: 360, p: 4, alignItems: "start" }}>
+      <Card
+        component={Stack}
+        spacing={2}
+        sx={{
+          width: 380,
+          maxWidth: "100vw",
+          boxSizing: "border-box",
+          p: 4,
+          "& > form": { width: "100%" },
+          alignItems: "start",
+        }}
+      >
         <img src={icon} alt="" width={48} />
         <Typography variant="h5" component="h1">
-          Staff console
+          {title}
         </Typography>
         <DemoBadge />
-        <Form onSubmit={(values) => mutate(values)}>
-          <TextInput source="email" type="email" autoComplete="username" autoFocus />
-          <PasswordInput source="password" autoComplete="current-password" />
+        <Form
+          key={step.next}
+          resolver={checkedBy(schema)}
+          noValidate
+          onSubmit={(values) => mutate(values)}
+        >
+          <Inputs step={step} />
           {error && (
             <Alert severity="error" sx={{ mb: 2 }}>
               {error.message}
             </Alert>
           )}
           <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
-            Sign in
+            {submitLabel}
           </Button>
         </Form>
-        {about?.isDemo && <DemoAccounts onChoose={mutate} />}
+        {step !== FIRST_STEP && (
+          <Button color="inherit" fullWidth onClick={() => (setStep(FIRST_STEP), reset())}>
+            Start again
+          </Button>
+        )}
+        {about?.isDemo && step === FIRST_STEP && <DemoAccounts onChoose={mutate} />}
       </Card>
     </Box>
   );

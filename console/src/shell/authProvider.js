@@ -19,8 +19,8 @@ function currentStaff() {
 }
 
 export const authProvider = {
-  login: (credentials) =>
-    callApi("POST", "/staff/sign-in", credentials).then(() => void (session = null)),
+  // The sign-in page has taken its steps with the server by now, and the cookie is set.
+  login: async () => void (session = null),
 
   async logout() {
     if (session) await callApi("POST", "/staff/sign-out").catch(ignoreIfSignedOut);
