@@ -43,6 +43,13 @@ export const ticketStatus = (ticket, now) =>
 export const staffMovesFrom = (status) =>
   status === "closed" ? [] : ["inProgress", "resolved", "closed"].filter((to) => to !== status);
 
+/** A ticket as one conversation: its description, then its messages and changes of status. */
+export function threadEntries({ raisedBy, description, photoUrls, messages, history }) {
+  const [{ position, at }, ...changes] = history;
+  const opening = { position, at, author: raisedBy, body: description, photoUrls };
+  return [opening, ...messages, ...changes].sort((a, b) => a.position - b.position);
+}
+
 // Sending one draft twice, as after a lost answer, adds it once.
 const draftId = optional(text(64));
 

@@ -51,11 +51,13 @@ create table reminders (
   stage text not null,
   primary key (due_id, due_date, stage)
 );
-create index dues_unpaid_by_date on dues (due_date) where paid_amount < amount;
 
 create index on notifications (user_id) where read_at is null;
 create index on notifications (created_at);
 
 alter table sessions add column push_platform text;
 create index on sessions (push_token) where push_token is not null;
+
+-- What the app calls them. Receipts and letters use `name`, which only staff change.
+alter table users add column preferred_name text;
 create index on users (deletion_requested_at) where deletion_requested_at is not null;

@@ -26,15 +26,16 @@ const PhotoField = ({ form, name, label, limit }) => {
   const room = limit - field.value.length;
 
   async function add(source) {
-    if (room === 0) return setFault("limit");
+    if (room <= 0) return setFault("limit");
     const { uris, chosen, isDenied } = await pickPhotos(source, room).catch(() => ({}));
     if (!uris) return setFault(isDenied ? source : "unreadable");
-    field.onChange([...field.value, ...uris]);
+    // Read again: the list may have changed while the photos were being resized.
+    field.onChange([...form.getValues(name), ...uris].slice(0, limit));
     return setFault(chosen > room ? "limit" : null);
   }
 
-  function remove(index) {
-    setFault(null);
+  function remove(index, why = null) {
+    setFault(why);
     field.onChange(field.value.filter((uri, at) => at !== index));
   }
 
@@ -49,6 +50,8 @@ const PhotoField = ({ form, name, label, limit }) => {
             <Image
               source={{ uri }}
               style={TILE}
+              // The phone may clear its cache while a draft waits.
+              onError={() => remove(index, "unreadable")}
               alt={t("common.photos.numbered", { number: index + 1 })}
             />
             <View className="absolute -right-2 -top-2">

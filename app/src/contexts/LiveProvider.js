@@ -1,23 +1,30 @@
 import { useEffect } from "react";
-import { io } from "socket.io-client";
-import { SERVER_URL } from "../constants/settings";
 import useCredentials from "../hooks/useCredentials";
+import usePushRegistration from "../hooks/usePushRegistration";
+import { presentMessage, presentNewest } from "../services/arrivingMessages";
+import { credentials } from "../services/credentials";
+import { connectLive } from "../services/liveConnection";
+import { openNotification } from "../services/notificationTaps";
+import { pushService } from "../services/pushService";
 import { refreshEverything } from "../services/serverCache";
 
-/** Owns the live connection. Its events only say that something changed, and the app fetches again. */
+/** Owns what reaches a signed-in person unasked: the live connection and pushes. */
 const LiveProvider = ({ children }) => {
-  const token = useCredentials()?.accessToken;
+  const userId = useCredentials()?.userId;
+  usePushRegistration();
 
   useEffect(() => {
-    if (!token) return undefined;
-    const socket = io(SERVER_URL, { transports: ["websocket"], auth: { token } });
-    socket.on("changed", refreshEverything);
-    socket.io.on("reconnect", refreshEverything);
-    // A refusal means a stale token or an ended sign-in. Fetching sorts out which.
-    const checkSignIn = () => !socket.active && refreshEverything();
-    socket.on("connect_error", checkSignIn).on("disconnect", checkSignIn);
-    return () => void socket.off().disconnect();
-  }, [token]);
+    if (!userId) return undefined;
+    const stops = [
+      connectLive({ onChanged: refreshEverything, onNotified: presentNewest }),
+      pushService.onMessage((message) => (refreshEverything(), presentMessage(message))),
+      pushService.onOpen(openNotification),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      if (!credentials.get()) pushService.unregister();
+    };
+  }, [userId]);
 
   return children;
 };

@@ -1,1 +1,36 @@
-export default {};
+import MessageCircleQuestion from "lucide-react-native/icons/message-circle-question-mark";
+import Wrench from "lucide-react-native/icons/wrench";
+import NewTicketScreen from "./NewTicketScreen";
+import OpenTicketsCard from "./OpenTicketsCard";
+import TicketScreen from "./TicketScreen";
+import TicketsScreen from "./TicketsScreen";
+
+const cardOf = (group, order) => ({
+  name: group,
+  order,
+  component: ({ data }) => <OpenTicketsCard group={group} {...data} />,
+});
+
+const shortcutTo = (group, rest) => ({
+  screen: "Tickets",
+  params: { group },
+  label: `tickets.${group}.title`,
+  ...rest,
+});
+
+export default {
+  screens: {
+    Tickets: { component: TicketsScreen, path: "help/:group" },
+    NewTicket: { component: NewTicketScreen, path: "new-ticket/:kind" },
+    Ticket: { component: TicketScreen, path: "tickets/:ticketId" },
+  },
+  homeCards: [cardOf("requests", 40), cardOf("queries", 41)],
+  shortcuts: [
+    shortcutTo("requests", { icon: Wrench, order: 40, when: (unit) => unit.role === "resident" }),
+    shortcutTo("queries", {
+      icon: MessageCircleQuestion,
+      order: 41,
+      when: (unit) => unit.relation === "owner",
+    }),
+  ],
+};

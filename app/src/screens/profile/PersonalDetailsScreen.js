@@ -1,0 +1,67 @@
+import { phoneLabel } from "@portal/domain/phones";
+import { profileInput } from "@portal/domain/profile";
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Labelled from "../../components/Labelled";
+import Screen from "../../components/Screen";
+import Scroller from "../../components/Scroller";
+import TextField from "../../components/TextField";
+import useAccount from "../../hooks/useAccount";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import useWrite from "../../hooks/useWrite";
+import { http } from "../../services/http";
+import { showConfirmation } from "../../services/toasts";
+import { updateUser } from "./updateUser";
+
+const PersonalDetailsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const form = useSchemaForm(
+    profileInput,
+    { name: user.name, email: user.email ?? "" },
+    { draftKey: "profile" },
+  );
+  const save = useWrite((details) => http.put("/me", details), {
+    form,
+    onDone(answer, details) {
+      form.discardDraft();
+      updateUser(() => details);
+      showConfirmation(t("profile.saved"));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t("profile.details")}
+      footer={
+        <Button label={t("common.save")} onPress={form.handleSubmit(save.run)} {...save.button} />
+      }
+    >
+      <Scroller className="gap-5">
+        <TextField
+          form={form}
+          name="name"
+          label={t("profile.name")}
+          hint={t("profile.nameHint", { name: user.recordName ?? user.name })}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <TextField
+          form={form}
+          name="email"
+          label={t("profile.email")}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+        />
+        <Labelled label={t("profile.phone")} hint={t("profile.phoneHint")}>
+          <AppText variant="row">{phoneLabel(user.phone)}</AppText>
+        </Labelled>
+      </Scroller>
+    </Screen>
+  );
+};
+
+export default PersonalDetailsScreen;

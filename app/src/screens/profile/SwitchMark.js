@@ -1,0 +1,15 @@
+import { colours } from "@portal/domain/look";
+import { Switch, View } from "react-native";
+
+/** Only the picture of a switch. Its whole row is the control. */
+const SwitchMark = ({ isOn }) => (
+  <View aria-hidden style={{ pointerEvents: "none" }}>
+    <Switch
+      value={isOn}
+      thumbColor={colours.page}
+      trackColor={{ true: colours.action, false: colours.faint }}
+    />
+  </View>
+);
+
+export default SwitchMark;

@@ -1,0 +1,5 @@
+import { serverCache } from "../../services/serverCache";
+
+/** Puts a write's answer on screen at once, ahead of the refetch. */
+export const showTicket = (ticket) =>
+  serverCache.setQueryData([`/tickets/${ticket.id}`, undefined], ticket);
