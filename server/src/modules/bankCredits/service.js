@@ -1,0 +1,2 @@
+export { matchCredits } from "./matching.js";
+export { markKnownCredits, storeCredits } from "./storing.js";
