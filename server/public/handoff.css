@@ -61,6 +61,9 @@ summary {
   display: block;
   padding: 8px 76px 8px 0;
 }
+details .copyable div {
+  border: 0;
+}
 .copyable dt {
   font-size: 12px;
 }

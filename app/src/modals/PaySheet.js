@@ -27,6 +27,12 @@ const amountUpTo = (outstanding) =>
       }),
   });
 
+function tdsAdvice(t, { toDeveloper, toTaxOffice, inReview }, amount) {
+  if (inReview > 0) return t("payments.tds.inReview", { amount: rupees(inReview) });
+  if (amount > toDeveloper) return t("payments.tds.notWithheld");
+  return t("payments.tds.withheld", { amount: rupees(toTaxOffice) });
+}
+
 const PaySheet = ({ targetType, target, amount: suggested, onClose }) => {
   const { t } = useTranslation();
   const { unit } = useAccount();
@@ -99,13 +105,7 @@ const PaySheet = ({ targetType, target, amount: suggested, onClose }) => {
         label={t("payments.amountToPay")}
         hint={t("payments.amountHint", { amount: rupees(outstanding) })}
       />
-      {tds?.toTaxOffice > 0 && (
-        <Callout
-          text={t(`payments.tds.${typed > tds.toDeveloper ? "notWithheld" : "withheld"}`, {
-            amount: rupees(tds.toTaxOffice),
-          })}
-        />
-      )}
+      {tds?.toTaxOffice > 0 && <Callout text={tdsAdvice(t, tds, typed)} />}
     </Sheet>
   );
 };

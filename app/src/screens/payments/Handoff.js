@@ -33,7 +33,7 @@ const Handoff = ({ payment }) => {
     <View className="flex-1" style={{ paddingBottom: bottom }}>
       <View className="flex-row items-center border-b border-fill py-3 pl-5 pr-2">
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-3">
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <AppText variant="amount">{rupees(payment.amount)}</AppText>
             <PaymentPill payment={payment} />
           </View>

@@ -9,13 +9,13 @@ const PayBar = ({ targetType, target }) => {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
-      <View>
+      <View className="grow-[9]">
         <AppText variant="detail" tone="muted">
           {t("payments.amountLeft")}
         </AppText>
         <AppText variant="section">{rupees(target.outstanding)}</AppText>
       </View>
-      <PayButton targetType={targetType} target={target} className="min-w-28" />
+      <PayButton targetType={targetType} target={target} className="min-w-28 grow" />
     </View>
   );
 };

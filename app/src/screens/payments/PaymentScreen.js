@@ -27,7 +27,7 @@ const Actions = ({ payment, navigation, onCorrect }) => {
       )}
       {status === "failed" && target.outstanding > 0 && (
         <PayButton
-          label={t("payments.payAgain")}
+          label={t(stage === "rejected" ? "payments.startAgain" : "payments.payAgain")}
           targetType={targetType}
           target={target}
           amount={Math.min(amount, target.outstanding)}

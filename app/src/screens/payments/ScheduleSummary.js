@@ -8,6 +8,8 @@ import Button from "../../components/Button";
 import Callout from "../../components/Callout";
 import Card from "../../components/Card";
 import Meter from "../../components/Meter";
+import StatusPill from "../../components/StatusPill";
+import useColumnWidth from "../../hooks/useColumnWidth";
 import { openScreen } from "../../navigation/openScreen";
 
 const Figure = ({ label, amount, variant = "row" }) => (
@@ -19,6 +21,8 @@ const Figure = ({ label, amount, variant = "row" }) => (
 
 const ScheduleSummary = ({ summary: { total, paid, outstanding, overdue, credit } }) => {
   const { t } = useTranslation();
+  // Without their icons, the two links still share a line on the smallest phones.
+  const hasRoom = useColumnWidth() >= 360;
   return (
     <View className="gap-3">
       {total > 0 && (
@@ -29,15 +33,18 @@ const ScheduleSummary = ({ summary: { total, paid, outstanding, overdue, credit 
               {t("payments.paidShare", { percent: Math.floor((paid * 100) / total) })}
             </AppText>
           </View>
+          {overdue > 0 && (
+            <StatusPill
+              status="overdue"
+              label={t("payments.arrears", { amount: rupees(overdue) })}
+            />
+          )}
           <Meter share={paid / total} />
           <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
             <Figure label={t("payments.paid")} amount={paid} />
             <Figure label={t("payments.total")} amount={total} />
           </View>
         </Card>
-      )}
-      {overdue > 0 && (
-        <Callout tone="bad" title={t("payments.arrears", { amount: rupees(overdue) })} />
       )}
       {credit > 0 && (
         <Callout
@@ -50,14 +57,14 @@ const ScheduleSummary = ({ summary: { total, paid, outstanding, overdue, credit 
         <Button
           look="quiet"
           className="grow"
-          icon={ReceiptIcon}
+          icon={hasRoom && ReceiptIcon}
           label={t("payments.receipts")}
           onPress={() => openScreen("Receipts", { kind: "instalment" })}
         />
         <Button
           look="quiet"
           className="grow"
-          icon={FileText}
+          icon={hasRoom && FileText}
           label={t("payments.statement")}
           onPress={() => openScreen("Statement")}
         />

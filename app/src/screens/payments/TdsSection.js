@@ -19,7 +19,7 @@ const ProofRow = ({ proof }) => {
   return (
     <Row
       label={rupees(proof.amount)}
-      detail={`${proof.acknowledgement} · ${dayLabel(proof.paidOn)}`}
+      detail={`${proof.acknowledgement}\n${dayLabel(proof.paidOn)}`}
       trailing={
         <View>
           <StatusPill status={status} label={t(`payments.tds.status.${status}`)} />

@@ -1,5 +1,4 @@
 import { Alert, Stack, Typography } from "@mui/material";
-import { dayInIndia } from "@portal/domain/dates";
 import { rupees } from "@portal/domain/money";
 import {
   CLAIM_METHODS,
@@ -76,14 +75,14 @@ export function Decisions({ payment }) {
         title={`Confirm ${rupees(amount)}`}
         submitLabel="Confirm and issue receipt"
         variant={stage === "claimed" ? "outlined" : "text"}
-        width={payment.proofUrl ? "md" : "sm"}
+        width={payment.proofUrl ? "lg" : "sm"}
         route="POST /staff/payments/:id/confirm"
         schema={confirmationInput}
         defaults={{
           amount,
           bankReference,
           method: payment.method ?? (payment.providerRef ? "gateway" : "transfer"),
-          receivedOn: payment.receivedOn ?? dayInIndia(payment.createdAt),
+          receivedOn: payment.receivedOn ?? "",
         }}
         done="Payment confirmed, and its receipt issued"
       >

@@ -2,7 +2,7 @@ import { Box, Link, Stack } from "@mui/material";
 import { useApi } from "../../kit/hooks.js";
 import { Loaded } from "../../kit/Loaded.jsx";
 
-const FRAME = { width: "100%", height: 440, border: 0, borderRadius: 3, bgcolor: "action.hover" };
+const FRAME = { width: "100%", height: 440, border: 0, borderRadius: 1, bgcolor: "action.hover" };
 
 function ProofView({ fileUrl }) {
   const query = useApi(`${fileUrl}/link`, {}, { gcTime: 0, refetchOnWindowFocus: false });
@@ -23,7 +23,7 @@ export const BesideProof = ({ fileUrl, children }) => (
   <Stack direction={{ xs: "column", md: "row" }} spacing={3}>
     <Box sx={{ flex: 1, minWidth: 0 }}>{children}</Box>
     {fileUrl && (
-      <Box sx={{ flex: 1, minWidth: 0 }}>
+      <Box sx={{ flex: 1.5, minWidth: 0 }}>
         <ProofView fileUrl={fileUrl} />
       </Box>
     )}

@@ -12,7 +12,7 @@ export const Lines = ({ first, second }) => (
 
 export const HomeLink = ({ record: { bookingId, unitLabel, projectName, payerName } }) => (
   <Lines
-    first={<Link to={`/bookings/${bookingId}/show`}>{`${unitLabel}, ${projectName}`}</Link>}
-    second={payerName}
+    first={<Link to={`/bookings/${bookingId}/show`}>{unitLabel}</Link>}
+    second={[payerName, projectName].filter(Boolean).join(", ")}
   />
 );

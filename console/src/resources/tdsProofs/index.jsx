@@ -55,7 +55,7 @@ function actions(proof) {
         title="Accept TDS proof"
         submitLabel="Accept and issue receipt"
         variant="outlined"
-        width="md"
+        width="lg"
         route="POST /staff/tds-proofs/:id/accept"
         schema={tdsFacts}
         defaults={{ amount, acknowledgement, paidOn }}

@@ -7,7 +7,7 @@ import {
   lockPayment,
   noteCheckout,
   recordPayment,
-  settlePayment,
+  settleLocked,
 } from "#modules/payments/service";
 
 export const CURRENCY = "INR";
@@ -22,13 +22,13 @@ const isCounted = (ctx, providerRef) =>
     .executeTakeFirst();
 
 async function takeMoney(ctx, payment, { checkoutId, amount, paidAt }) {
-  if (await isCounted(ctx, checkoutId)) return;
   const receivedOn = dayInIndia(Math.min(new Date(paidAt ?? ctx.clock.now()), ctx.clock.now()));
   const facts = { method: "gateway", providerRef: checkoutId, receivedOn };
   if (payment.status !== "succeeded" && !payment.claimedAt) {
-    await settlePayment(ctx, payment.id, facts);
+    await settleLocked(ctx, payment, facts);
     return;
   }
+  if (await isCounted(ctx, checkoutId)) return;
   // The payment already stands for other money, or for a transfer that staff must decide.
   const { bookingId, targetType, targetId, payerName, createdBy } = payment;
   const sameTarget = { bookingId, targetType, targetId, payerName, createdBy };

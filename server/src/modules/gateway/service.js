@@ -61,9 +61,8 @@ export async function receiveCallback(root, rawBody, headers) {
       if (isNew) await applyOutcome(ctx, outcome);
     });
   } catch (error) {
-    if (error instanceof Problem) {
-      await report(root, new FailedCall(`A callback was refused: ${error.message}`));
-    }
+    const reason = error instanceof Problem ? error.message : "It could not be saved";
+    await report(root, new FailedCall(`A callback was refused: ${reason}`));
     throw error;
   }
 }

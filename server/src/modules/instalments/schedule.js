@@ -30,6 +30,7 @@ function tdsOf(instalment, booking, rule) {
 /** Dated instalments in date order, then the rest in the plan's order, with their totals. */
 export async function ownersSchedule(ctx, booking) {
   const { bookingId, unitId, gstRate } = booking;
+  const [today, rule] = [ctx.clock.today(), await tdsRule(ctx)];
   const rows = await ctx.db
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
@@ -39,13 +40,14 @@ export async function ownersSchedule(ctx, booking) {
       creditSql(bookingId, "instalment").as("credit"),
     ])
     .select([pendingPaymentId.as("pendingPaymentId"), rejectedPaymentId.as("rejectedPaymentId")])
-    .select([tdsCredited.as("tdsCredited"), tdsInReview.as("tdsInReview")])
+    .$if(booking.price >= rule.threshold, (query) =>
+      query.select([tdsCredited.as("tdsCredited"), tdsInReview.as("tdsInReview")]),
+    )
     .where("dues.bookingId", "=", bookingId)
     .where("kind", "=", "instalment")
     .orderBy("dueDate")
     .orderBy("dues.seq")
     .execute();
-  const [today, rule] = [ctx.clock.today(), await tdsRule(ctx)];
   const items = rows.map((row) => {
     const instalment = presentInstalment(row, today);
     const { gst } = gstSplit(row.amount, gstRate);

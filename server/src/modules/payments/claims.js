@@ -6,7 +6,7 @@ import { fieldProblem, Problem } from "@portal/domain/problems";
 import { attachFiles } from "#modules/files/service";
 import { announce, payersOf } from "#modules/notifications/service";
 import { updateRow } from "#platform/queries";
-import { failPayment, lockPayment, settlePayment } from "./settling.js";
+import { failPayment, lockPayment, settleLocked } from "./settling.js";
 
 const WHY_NOT_WITHDRAWN = {
   claimed: "You told us that this was paid, so our accounts team will decide it",
@@ -78,9 +78,9 @@ export async function confirmClaim(ctx, paymentId, facts) {
   }
   refuseFutureDay(ctx, "receivedOn", facts.receivedOn);
   const method = facts.method ?? payment.method ?? "transfer";
-  if (method !== "gateway") return settlePayment(ctx, paymentId, { ...facts, method });
+  if (method !== "gateway") return settleLocked(ctx, payment, { ...facts, method });
   if (!payment.providerRef) throw fieldProblem("method", "This payment never went to the gateway");
-  return settlePayment(ctx, paymentId, { ...facts, bankReference: null });
+  return settleLocked(ctx, payment, { ...facts, bankReference: null });
 }
 
 export async function rejectPayment(ctx, paymentId, reason) {

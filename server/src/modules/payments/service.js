@@ -8,5 +8,12 @@ export {
   withdrawPayment,
 } from "./claims.js";
 export { newReference, REFERENCE_PATTERN } from "./reference.js";
-export { failPayment, linesOf, lockPayment, recordPayment, settlePayment } from "./settling.js";
+export {
+  failPayment,
+  linesOf,
+  lockPayment,
+  recordPayment,
+  settleLocked,
+  settlePayment,
+} from "./settling.js";
 export { startPayment } from "./starting.js";

@@ -9,7 +9,12 @@ import { newReference } from "./reference.js";
 
 /** The payment as it is once its booking is locked. */
 export async function lockPayment(ctx, paymentId) {
-  await lockBookings(ctx, [(await rowById(ctx, "payments", paymentId)).bookingId]);
+  await ctx.db
+    .selectFrom("bookings")
+    .select("id")
+    .where("id", "=", ctx.db.selectFrom("payments").select("bookingId").where("id", "=", paymentId))
+    .forNoKeyUpdate()
+    .execute();
   return rowById(ctx, "payments", paymentId);
 }
 
@@ -44,8 +49,11 @@ async function credit(ctx, payment) {
  * Marks money as arrived, even after a failure or a withdrawal. Settling twice changes nothing.
  * `facts` are `{method, receivedOn}` and any of `amount`, `bankReference`, `providerRef`, `payerName`.
  */
-export async function settlePayment(ctx, paymentId, facts) {
-  const payment = await lockPayment(ctx, paymentId);
+export const settlePayment = async (ctx, paymentId, facts) =>
+  settleLocked(ctx, await lockPayment(ctx, paymentId), facts);
+
+/** The same, for a payment that `lockPayment` gave. */
+export async function settleLocked(ctx, payment, facts) {
   if (payment.status === "succeeded") return payment;
   const isOtherAmount = facts.amount !== undefined && facts.amount !== payment.amount;
   const success = {
@@ -55,7 +63,7 @@ export async function settlePayment(ctx, paymentId, facts) {
     failure: null,
     failureReason: null,
   };
-  return credit(ctx, await updateRow(ctx, "payments", paymentId, { ...facts, ...success }));
+  return credit(ctx, await updateRow(ctx, "payments", payment.id, { ...facts, ...success }));
 }
 
 /** Money that staff saw arrive: `{bookingId, targetType, targetId?, amount}` and the same facts. */

@@ -8,7 +8,7 @@ import {
   rejectionInput,
 } from "@portal/domain/payments";
 import { staffWith } from "#modules/access/service";
-import { describedBookings } from "#modules/bookings/service";
+import { unitLabelSql } from "#modules/homes/service";
 import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -47,15 +47,18 @@ const isReferenceShared = sql`(payments.status <> 'succeeded' and exists (
   where upper(other.bank_reference) = upper(payments.bank_reference) and other.id <> payments.id
     and other.status <> 'failed' and other.reversed_at is null))`;
 
-// Left joins, which the database drops when it only counts or sorts the payments.
+// Left joins, which the database drops when it only counts the payments.
 const describedPayments = (ctx) =>
   ctx.db
     .selectFrom("payments")
     .leftJoin("dues", "dues.id", "payments.targetId")
     .leftJoin("receipts", "receipts.paymentId", "payments.id")
-    .leftJoin(describedBookings(ctx).as("booking"), "booking.id", "payments.bookingId")
+    .leftJoin("bookings", "bookings.id", "payments.bookingId")
+    .leftJoin("units", "units.id", "bookings.unitId")
+    .leftJoin("projects", "projects.id", "bookings.projectId")
     .selectAll("payments")
-    .select(["unitLabel", "projectName", "booking.projectId", "dues.label as targetLabel"])
+    .select([unitLabelSql.as("unitLabel"), "projects.name as projectName", "bookings.projectId"])
+    .select("dues.label as targetLabel")
     .select(["receipts.number as receiptNumber", "receipts.fileId as receiptFileId"])
     .select(isReferenceShared.as("isReferenceShared"));
 
