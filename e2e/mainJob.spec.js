@@ -54,11 +54,12 @@ test("staff set up a buyer from nothing, who sees the photos, pays and opens the
   await save(staff);
   await create(staff, "Bookings", {
     Unit: { pick: "C-301" },
-    Owners: { pick: "Nandini" },
+    "Mobile number": number,
     "Price before GST": "45,00,000",
     "Booked on": day(-5),
   });
-  await save(staff);
+  await expect(staff.getByText("Existing customer: Nandini Shah")).toBeVisible();
+  await tap(staff, "Make booking");
   await tap(staff, "Schedule", "tab");
   await tap(staff, "Add instalment");
   await fillForm(staff, { Label: "On booking", "Amount with GST": "4,72,500", "Due date": day(5) });

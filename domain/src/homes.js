@@ -3,6 +3,7 @@ import { choice, email, id, optional, personName, phone, text, wholeNumber } fro
 import { receiptPrefix } from "./receipts.js";
 
 export const PROJECT_STATUSES = ["launch", "underConstruction", "complete"];
+export const UNIT_STATUSES = ["available", "booked", "handedOver"];
 export const RELATIONS = ["owner", "occupant"];
 export const UNIT_ROLES = ["buyer", "resident"];
 export const STAFF_ROLES = ["admin", "accounts", "projects", "facility"];

@@ -21,7 +21,7 @@ alter table bookings
   add inspected_on date,
   add handover_reason text, -- why the keys were given with dues or snags still open
   add transferred_from_id uuid unique references bookings;
-create index on bookings (unit_id);
+create index on bookings (plan_id) where plan_id is not null;
 create index on bookings (inspection_slot_id) where inspection_slot_id is not null;
 
 -- In these two, a null tower stands for the whole project.

@@ -4,12 +4,14 @@ import { TextInput } from "react-admin";
 import { PhoneField } from "../../kit/fields.jsx";
 import { formPages } from "../../kit/formPages.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { CustomerPage } from "./CustomerPage.jsx";
 
 const list = (
-  <RecordTable empty="No customers here.">
+  <RecordTable empty="No customers here. Making a booking creates its owners.">
     <Col source="name" />
-    <Col source="phone" field={PhoneField} />
+    <Col source="phone" label="Mobile number" field={PhoneField} />
     <Col source="email" />
+    <Col label="Homes" render={({ homes }) => homes.join(" · ")} />
   </RecordTable>
 );
 
@@ -32,6 +34,7 @@ export default {
       menu: { group: "Homes", order: 20, label: "Customers", icon: People },
       recordRepresentation: ({ name, phone }) => (phone ? `${name} (${phone})` : name),
       list,
+      show: CustomerPage,
       ...formPages({ schema: customerInput, Inputs }),
     },
   ],

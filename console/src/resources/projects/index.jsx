@@ -5,6 +5,7 @@ import { StatusField } from "../../kit/fields.jsx";
 import { formPages } from "../../kit/formPages.jsx";
 import { ChoiceInput } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { bookedShare, ProjectPage } from "./ProjectPage.jsx";
 
 const list = (
   <RecordTable empty="No projects yet. Create one to add its units and milestones.">
@@ -12,6 +13,7 @@ const list = (
     <Col source="city" />
     <Col source="status" field={StatusField} />
     <Col source="overallPercent" label="Built" render={(project) => `${project.overallPercent}%`} />
+    <Col source="bookedCount" label="Units booked" render={bookedShare} />
     <Col source="reraNumber" label="RERA number" />
   </RecordTable>
 );
@@ -39,6 +41,7 @@ export default {
       name: "projects",
       menu: { group: "Homes", order: 40, label: "Projects", icon: Apartment },
       list,
+      show: ProjectPage,
       ...formPages({ schema: projectInput, Inputs, defaults }),
     },
   ],

@@ -4,15 +4,22 @@ import { NumberInput, TextInput } from "react-admin";
 import { formPages } from "../../kit/formPages.jsx";
 import { projectFilter, RecordInput } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { UnitPage, unitStatusChip } from "./UnitPage.jsx";
 
 const list = (
   <RecordTable
     filters={[projectFilter]}
-    tabs={{ All: {}, Available: { isBooked: false }, Booked: { isBooked: true } }}
+    tabs={{
+      All: {},
+      Available: { status: "available" },
+      Booked: { status: "booked" },
+      "Handed over": { status: "handedOver" },
+    }}
     empty="No units here."
   >
     <Col source="label" label="Unit" />
     <Col source="projectName" label="Project" />
+    <Col source="status" render={unitStatusChip} />
     <Col source="floor" />
     <Col source="layout" />
     <Col source="carpetAreaSqft" label="Carpet area (sq ft)" />
@@ -38,6 +45,7 @@ export default {
       menu: { group: "Homes", order: 30, label: "Units", icon: Door },
       recordRepresentation: (unit) => `${unit.label}, ${unit.projectName}`,
       list,
+      show: UnitPage,
       ...formPages({ schema: unitInput, Inputs }),
     },
   ],

@@ -1,8 +1,10 @@
 import { sql } from "kysely";
-import { fieldProblem } from "@portal/domain/problems";
+import { fieldProblem, Problem } from "@portal/domain/problems";
+import { staffWith } from "#modules/access/service";
 import { unitLabelSql } from "#modules/homes/service";
-import { announce } from "#modules/notifications/service";
-import { firstOrNotFound, insertRows, isAmong, rowById } from "#platform/queries";
+import { announce, notify } from "#modules/notifications/service";
+import { firstOrNotFound, insertRows, isAmong, lockedRow, rowById } from "#platform/queries";
+import * as shapes from "#platform/shapes";
 
 const ownerNamesSql = sql`array(
   select users.name from members join users on users.id = members.user_id
@@ -35,23 +37,14 @@ export const bookingParticulars = (ctx, bookingId) =>
       .where("bookings.id", "=", bookingId),
   );
 
-/** Guards see every home's visitors, so a guard's number never belongs to a home. */
-export async function refuseNonCustomers(ctx, userIds, field) {
-  const outsider = await ctx.db
+async function refuseGuards(ctx, userIds) {
+  const guard = await ctx.db
     .selectFrom("users")
-    .select(["name", "guardProjectId"])
+    .select("name")
     .where(isAmong("id", userIds))
-    .where((user) =>
-      user.or([user("guardProjectId", "is not", null), user("erasedAt", "is not", null)]),
-    )
+    .where("guardProjectId", "is not", null)
     .executeTakeFirst();
-  if (!outsider) return;
-  throw fieldProblem(
-    field,
-    outsider.guardProjectId
-      ? `This number belongs to ${outsider.name}, a guard, and cannot be added to a home`
-      : "This person's data has been erased",
-  );
+  if (guard) throw fieldProblem("owners", `${guard.name} is a guard, and cannot own a home`);
 }
 
 /**
@@ -74,10 +67,9 @@ export async function createBookings(ctx, entries) {
     if (!projectIds.has(terms.unitId)) throw fieldProblem("unitId", "This unit does not exist");
     return { ...terms, projectId: projectIds.get(terms.unitId) };
   });
-  await refuseNonCustomers(
+  await refuseGuards(
     ctx,
     entries.flatMap((entry) => entry.ownerIds),
-    "owners",
   );
   const bookings = await insertRows(ctx, "bookings", rows, ["id", "unitId", "projectId"]);
   const owners = bookings.flatMap(({ id: bookingId }, at) =>
@@ -92,3 +84,43 @@ export async function createBooking(ctx, entry) {
   const [{ id }] = await createBookings(ctx, [entry]);
   return rowById(ctx, "bookings", id);
 }
+
+/** The booking, locked until the transaction ends. One that has ended can no longer change. */
+export async function lockedLiveBooking(ctx, bookingId) {
+  const booking = await lockedRow(ctx, "bookings", bookingId);
+  if (booking.endedAt) throw new Problem("wrong_state", "This booking has ended");
+  return booking;
+}
+
+/** Whether a row of `table`, which is for a project or one tower, covers the query's `units`. */
+export const coversUnitSql = (table) =>
+  sql`${sql.ref(`${table}.projectId`)} = units.project_id
+    and coalesce(${sql.ref(`${table}.tower`)}, units.tower) = units.tower`;
+
+// These two are for a query that has `bookings` and `units`.
+export const certifiedOnSql = sql`(
+  select min(issued_on) from occupancy_certificates where ${coversUnitSql("occupancyCertificates")})`;
+
+export const expectedPossessionSql = sql`coalesce(
+  (select expected_on from possession_forecasts where ${coversUnitSql("possessionForecasts")}
+    order by seq desc limit 1),
+  bookings.promised_possession_on)`;
+
+/** Tells the owners in an audience about a turn in their journey. */
+export const tellOwners = (ctx, audience, message) =>
+  notify(
+    ctx,
+    { ...audience, ownersOnly: true },
+    { category: "progress", link: { screen: "Journey" }, ...message },
+  );
+
+export const salesStaff = staffWith("projects", "accounts");
+
+/** The route of a named action on one booking. */
+export const bookingAction = (name, route) => ({
+  method: "POST",
+  url: `/staff/bookings/:id/${name}`,
+  access: salesStaff,
+  response: shapes.done,
+  ...route,
+});

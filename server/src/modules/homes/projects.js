@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import * as z from "zod";
 import { choice } from "@portal/domain/fields";
 import { PROJECT_STATUSES, projectInput } from "@portal/domain/homes";
@@ -6,6 +7,21 @@ import { announce } from "#modules/notifications/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 
+const liveBookings = sql`select count(*) from bookings where project_id = projects.id and ended_at is null`;
+
+const select = (ctx) =>
+  ctx.db
+    .selectFrom("projects")
+    .selectAll()
+    .select([
+      sql`array(select distinct tower from units where project_id = projects.id order by 1)`.as(
+        "towers",
+      ),
+      sql`(select count(*) from units where project_id = projects.id)`.as("unitCount"),
+      sql`(${liveBookings})`.as("bookedCount"),
+      sql`(${liveBookings} and handover_date is not null)`.as("handedOverCount"),
+    ]);
+
 export const projectRoutes = resourceRoutes({
   name: "projects",
   noun: "project",
@@ -13,6 +29,7 @@ export const projectRoutes = resourceRoutes({
   read: anyStaff,
   write: staffWith("projects"),
   input: projectInput,
+  select,
   shape: z.object({
     id: shapes.id,
     name: shapes.text,
@@ -22,6 +39,10 @@ export const projectRoutes = resourceRoutes({
     overallPercent: shapes.count,
     reraNumber: shapes.text.nullable(),
     receiptPrefix: shapes.text,
+    towers: z.array(shapes.text),
+    unitCount: shapes.count,
+    bookedCount: shapes.count,
+    handedOverCount: shapes.count,
   }),
   sort: ["name", "asc"],
   search: ["name", "city"],

@@ -1,11 +1,35 @@
 import { sql } from "kysely";
 import * as z from "zod";
-import { id } from "@portal/domain/fields";
-import { unitInput } from "@portal/domain/homes";
+import { choice, id, text } from "@portal/domain/fields";
+import { UNIT_STATUSES, unitInput } from "@portal/domain/homes";
+import { fieldProblem } from "@portal/domain/problems";
 import { anyStaff, staffWith } from "#modules/access/service";
+import { announce } from "#modules/notifications/service";
+import { insertRow, updateRow } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { unitLabelSql } from "./service.js";
+import { towerSpelling, unitLabelSql } from "./service.js";
+
+// Milestones and notices find a tower by its exact name, so "a" must join tower "A".
+const spelt = async (ctx, projectId, unit) => ({
+  ...unit,
+  tower: (await towerSpelling(ctx, projectId, unit.tower)) ?? unit.tower,
+});
+
+async function editUnit({ ctx, body }, unit) {
+  const values = await spelt(ctx, unit.projectId, body);
+  const booking = await ctx.db
+    .selectFrom("bookings")
+    .select("id")
+    .where("unitId", "=", unit.id)
+    .where("endedAt", "is", null)
+    .executeTakeFirst();
+  if (booking && values.tower !== unit.tower) {
+    throw fieldProblem("tower", "A booked unit cannot move to another tower", "in_use");
+  }
+  if (booking) await announce(ctx, { bookingIds: [booking.id] });
+  return updateRow(ctx, "units", unit.id, values);
+}
 
 export const unitRoutes = resourceRoutes({
   name: "units",
@@ -27,6 +51,8 @@ export const unitRoutes = resourceRoutes({
         "projects.name as projectName",
         "bookings.id as bookingId",
         unitLabelSql.as("label"),
+        sql`case when bookings.id is null then 'available'
+          when bookings.handover_date is null then 'booked' else 'handedOver' end`.as("status"),
       ]),
   shape: z.object({
     id: shapes.id,
@@ -40,12 +66,17 @@ export const unitRoutes = resourceRoutes({
     carpetAreaSqft: shapes.count.nullable(),
     parking: shapes.text.nullable(),
     bookingId: shapes.id.nullable(),
+    status: z.enum(UNIT_STATUSES),
   }),
   sort: ["label", "asc"],
   search: ["label", "projectName"],
   filters: {
     projectId: id,
+    tower: text(30),
+    status: choice(UNIT_STATUSES),
     isBooked: { schema: z.stringbool(), where: (is) => sql`(booking_id is not null) = ${is}` },
   },
+  create: async ({ ctx, body }) => insertRow(ctx, "units", await spelt(ctx, body.projectId, body)),
+  update: editUnit,
   remove: true,
 });

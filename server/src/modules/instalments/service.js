@@ -12,24 +12,17 @@ export const presentInstalment = (row, today) => ({
   isOverdue: isOverdue(row, today),
 });
 
-/** A booking's schedule in date order, with its totals. */
-export async function scheduleOf(ctx, { bookingId, unitId }) {
+/** A booking's instalments in the order of its plan, with their totals. */
+export async function scheduleOf(ctx, bookingId) {
   const rows = await ctx.db
     .selectFrom("dues")
-    .leftJoin("milestones", "milestones.id", "dues.milestoneId")
-    .leftJoin("payments", (join) =>
-      join.onRef("payments.targetId", "=", "dues.id").on("payments.status", "=", "pending"),
-    )
-    .select(["dues.id", "label", "dues.amount", "paidAmount", "dueDate", "milestoneId", "step"])
-    .select(["milestones.plannedDate as expectedDate", "payments.id as pendingPaymentId"])
-    .where("dues.bookingId", "=", bookingId)
-    .where("kind", "=", "instalment")
-    .orderBy("dueDate")
-    .orderBy("dues.seq")
+    .selectAll()
+    .where((due) => due.and({ bookingId, kind: "instalment" }))
+    .orderBy("seq")
     .execute();
   const today = ctx.clock.today();
   return {
-    items: rows.map((row) => presentInstalment({ ...row, unitId }, today)),
+    items: rows.map((row) => presentInstalment(row, today)),
     summary: summarise(rows, today),
   };
 }
@@ -66,7 +59,7 @@ export const removeInstalment = (ctx, { id, bookingId }) =>
       .where("id", "=", id)
       .execute()
       .catch((error) => {
-        if (!["payments", "allocations"].includes(error.table)) throw error;
+        if (!["payments", "allocations", "tds_proofs"].includes(error.table)) throw error;
         throw new Problem("in_use", "An instalment with payments cannot be deleted");
       }),
   );

@@ -1,12 +1,10 @@
 import { sql } from "kysely";
 import * as z from "zod";
 import { planInput } from "@portal/domain/plans";
-import { staffWith } from "#modules/access/service";
+import { salesStaff } from "#modules/bookings/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { createPlan, editPlan } from "./service.js";
-
-const sales = staffWith("projects", "accounts");
 
 const partShape = z.object({
   label: shapes.text,
@@ -25,8 +23,8 @@ const routes = resourceRoutes({
   name: "payment-plans",
   noun: "payment plan",
   table: "paymentPlans",
-  read: sales,
-  write: sales,
+  read: salesStaff,
+  write: salesStaff,
   input: planInput,
   select: (ctx) =>
     ctx.db.selectFrom("paymentPlans").selectAll().select(bookingCountSql.as("bookingCount")),

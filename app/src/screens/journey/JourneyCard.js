@@ -1,0 +1,46 @@
+import { dayLabel } from "@portal/domain/dates";
+import { colours } from "@portal/domain/look";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import Card from "../../components/Card";
+import { openScreen } from "../../navigation/openScreen";
+import { actionText } from "./actionText";
+import StepBar, { positionOf } from "./StepBar";
+import TurnPill from "./TurnPill";
+
+// While the building goes up, the date matters most: Home has a card of its own for progress.
+function lineOf(t, { current, next, possession: { expectedOn } }) {
+  if (current === "living") return t("journey.welcome");
+  return current === "construction" && expectedOn
+    ? t("journey.possession.onHome", { day: dayLabel(expectedOn) })
+    : actionText(t, next);
+}
+
+const JourneyCard = ({ data }) => {
+  const { t } = useTranslation();
+  const { current, next } = data;
+  return (
+    <Card className="gap-2" onPress={() => openScreen("Journey")}>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <AppText variant="detail" tone="muted">
+            {t("journey.positionOnHome", positionOf(current))}
+          </AppText>
+          <AppText variant="header">{t(`journey.headline.${current}`)}</AppText>
+        </View>
+        <ChevronRight size={18} color={colours.faint} />
+      </View>
+      <StepBar current={current} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        {next?.turn === "buyer" && <TurnPill action={next} />}
+        <AppText tone="muted" className="shrink">
+          {lineOf(t, data)}
+        </AppText>
+      </View>
+    </Card>
+  );
+};
+
+export default JourneyCard;

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import { openScreen } from "../../navigation/openScreen";
+import { actionText } from "./actionText";
+import TurnPill from "./TurnPill";
+
+const PAYMENTS = { label: "payments", screen: "Payments" };
+
+const DESTINATIONS = {
+  reachMilestone: { label: "progress", screen: "Progress" },
+  pay: { ...PAYMENTS, isMain: true },
+  payArrears: { ...PAYMENTS, isMain: true },
+  confirmPayment: PAYMENTS,
+  pickSlot: { label: "pickSlot", screen: "Inspection", isMain: true },
+  attendInspection: { label: "changeSlot", screen: "Inspection" },
+  recordInspection: { label: "missedSlot", screen: "Inspection" },
+  fixSnags: { label: "snags", screen: "Tickets", params: { group: "requests" } },
+};
+
+/** What happens next, whose turn it is, and the way to it. */
+const NextAction = ({ action, isHeadline, hasButton = true }) => {
+  const { t } = useTranslation();
+  const destination = DESTINATIONS[action.name];
+  return (
+    <View className="gap-2">
+      <TurnPill action={action} />
+      <AppText variant={isHeadline ? "row" : "body"}>{actionText(t, action)}</AppText>
+      {hasButton && destination && (
+        <Button
+          look={isHeadline && destination.isMain ? "main" : "quiet"}
+          className="mt-1"
+          label={t(`journey.go.${destination.label}`)}
+          onPress={() => openScreen(destination.screen, destination.params)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default NextAction;

@@ -1,0 +1,11 @@
+import { dayLabel, instantLabel } from "@portal/domain/dates";
+import { rupees } from "@portal/domain/money";
+
+export const actionText = (t, { name, title, count, date, at, amount }) =>
+  t(`journey.next.${name}`, {
+    title,
+    count,
+    day: date && dayLabel(date),
+    time: at && instantLabel(at),
+    amount: amount && rupees(amount),
+  });

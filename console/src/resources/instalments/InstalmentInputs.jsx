@@ -1,0 +1,60 @@
+import { MenuItem, TextField } from "@mui/material";
+import { isTied } from "@portal/domain/bookings";
+import { TextInput } from "react-admin";
+import { useFormContext, useWatch } from "react-hook-form";
+import { DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { STEP_LABELS } from "./ScheduleTable.jsx";
+
+const FIXED = "fixed";
+
+function TieInput({ milestones, before }) {
+  const { setValue } = useFormContext();
+  const [milestoneId, step] = useWatch({ name: ["milestoneId", "step"] });
+  const tie = milestoneId ?? step ?? FIXED;
+  const choices = {
+    ...(!isTied(before) && { [FIXED]: "A fixed date" }),
+    ...STEP_LABELS,
+    ...Object.fromEntries(milestones.map(({ id, title }) => [id, `Milestone: ${title}`])),
+  };
+
+  function choose({ target: { value } }) {
+    setValue("step", value in STEP_LABELS ? value : null);
+    setValue("milestoneId", value === FIXED || value in STEP_LABELS ? null : value);
+    setValue("dueDate", null);
+  }
+
+  return (
+    <>
+      <TextField
+        select
+        label="Tied to"
+        value={tie}
+        onChange={choose}
+        helperText={tie === FIXED ? " " : "It gets its due date when its demand is raised"}
+      >
+        {Object.entries(choices).map(([value, label]) => (
+          <MenuItem key={value} value={value}>
+            {label}
+          </MenuItem>
+        ))}
+      </TextField>
+      {tie === FIXED && <DayInput source="dueDate" />}
+    </>
+  );
+}
+
+/** `before` is the instalment being edited. */
+export function InstalmentInputs({ milestones, before = {} }) {
+  const isDemanded = isTied(before) && Boolean(before.dueDate);
+  return (
+    <>
+      <TextInput source="label" autoFocus />
+      <RupeeInput
+        source="amount"
+        label="Amount with GST"
+        helperText={isDemanded ? "It has been demanded, so it can only be lowered" : undefined}
+      />
+      {!isDemanded && <TieInput milestones={milestones} before={before} />}
+    </>
+  );
+}
