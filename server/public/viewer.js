@@ -1,25 +1,108 @@
-// Android's WebView cannot show a PDF, so we draw it with our own copy of pdf.js.
-import { getDocument, GlobalWorkerOptions } from "./pdfjs/legacy/build/pdf.min.mjs";
+// Shows a PDF or an image. It runs from the server, or from one packed file on an offline phone.
+const element = (id) => document.getElementById(id);
+const [scroller, pages] = [element("scroller"), element("pages")];
+const packedDocument = element("document");
 
-GlobalWorkerOptions.workerSrc = "/assets/pdfjs/legacy/build/pdf.worker.min.mjs";
+/** The address of a script, font or decoder. */
+const locate = (part) => element(part)?.value ?? `/assets/${part}`;
 
-async function drawPages(holder) {
-  const pdf = await getDocument({ url: holder.dataset.source }).promise;
-  holder.replaceChildren();
-  for (let number = 1; number <= pdf.numPages; number += 1) {
-    const page = await pdf.getPage(number);
-    const viewport = page.getViewport({ scale: 2 });
-    const canvas = Object.assign(document.createElement("canvas"), {
-      width: viewport.width,
-      height: viewport.height,
-      role: "img",
-      ariaLabel: `Page ${number} of ${pdf.numPages}`,
-    });
-    await page.render({ canvas, viewport }).promise;
-    holder.append(canvas);
+const NOTICES = {
+  opening: ["Opening…"],
+  expired: ["This link has expired", "Links last five minutes, to keep your papers private."],
+  refused: ["Not available", "It was withdrawn, or it belongs to another home or account."],
+  failed: ["This did not load", "Check your connection and try again."],
+  damaged: [
+    "This document is damaged",
+    "It cannot be shown. Ask the project team to send it again.",
+  ],
+  locked: ["This document has a password", "Enter the password that its sender gave you."],
+  wrongPassword: ["That password is wrong", "Check it with the document's sender."],
+};
+
+function tell(notice) {
+  const [headline, hint = ""] = NOTICES[notice];
+  element("headline").textContent = headline;
+  element("hint").textContent = hint;
+  element("retry").hidden = !["expired", "failed"].includes(notice);
+  element("unlock").hidden = !["locked", "wrongPassword"].includes(notice);
+}
+
+const failure = (notice) => Object.assign(new Error(NOTICES[notice][0]), { notice });
+
+// The whole file is read at once, because its link may expire while it is being read.
+async function readDocument() {
+  const response = await fetch(packedDocument?.value ?? scroller.dataset.source);
+  if (response.ok) return response.blob();
+  const { code } = await response.json();
+  throw failure({ link_expired: "expired", forbidden: "refused" }[code] ?? "failed");
+}
+
+function askPassword(wasWrong) {
+  tell(wasWrong ? "wrongPassword" : "locked");
+  return new Promise((resolve) => {
+    element("unlock").onsubmit = (event) => {
+      event.preventDefault();
+      tell("opening");
+      resolve(event.target.password.value);
+    };
+  });
+}
+
+function addPages(count) {
+  const sheets = Array.from({ length: count }, (unused, index) => {
+    const sheet = document.createElement("div");
+    sheet.setAttribute("role", "img");
+    sheet.setAttribute("aria-label", `Page ${index + 1} of ${count}`);
+    return sheet;
+  });
+  pages.replaceChildren(...sheets);
+  return sheets;
+}
+
+async function showImage(blob) {
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(blob), alt: "" });
+  await image.decode().catch(() => Promise.reject(failure("damaged")));
+  addPages(1)[0].append(image);
+}
+
+async function showPdf(blob) {
+  const { loadPdfjs, openPdf, drawLazily } = await import(locate("viewer.pdf.js"));
+  const pdfjs = await loadPdfjs(locate, Boolean(packedDocument));
+  try {
+    const pdf = await openPdf(pdfjs, await blob.arrayBuffer(), { locate, askPassword });
+    await drawLazily(pdf, scroller, addPages);
+  } catch {
+    throw failure("damaged");
   }
 }
 
-const holder = document.querySelector("#pages");
-if (holder)
-  drawPages(holder).catch(() => (holder.textContent = "This document could not be shown."));
+function countPages() {
+  const sheets = [...pages.children];
+  const { scrollTop, scrollHeight, clientHeight } = scroller;
+  // The reading line moves down the screen, so that the first and last pages both get their turn.
+  const line = clientHeight * (scrollTop / Math.max(1, scrollHeight - clientHeight));
+  const index = sheets.findIndex((sheet) => sheet.getBoundingClientRect().bottom >= line);
+  element("count").textContent = `${index + 1 || sheets.length} of ${sheets.length}`;
+}
+
+// Only the app can get a new link.
+element("retry").onclick = () => {
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage("retry");
+  else if (parent !== window) parent.postMessage("retry", "*");
+  else location.reload();
+};
+
+try {
+  const [blob, { allowZoom }] = await Promise.all([
+    readDocument(),
+    import(locate("viewer.zoom.js")),
+  ]);
+  await (blob.type === "application/pdf" ? showPdf(blob) : showImage(blob));
+  allowZoom(scroller, pages, { zoomIn: element("zoom-in"), zoomOut: element("zoom-out") });
+  scroller.addEventListener("scroll", countPages, { passive: true });
+  countPages();
+  element("notice").hidden = true;
+  element("tools").hidden = false;
+} catch (error) {
+  tell(error.notice ?? "failed");
+}

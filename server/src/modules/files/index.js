@@ -1,4 +1,5 @@
 import { HOUR } from "@portal/domain/dates";
+import { removeUnlessBackingUp } from "#platform/backup/lock";
 import { rowById } from "#platform/queries";
 import { routes } from "./routes.js";
 import { drawn, forgetUnattachedUploads } from "./service.js";
@@ -10,7 +11,10 @@ export default {
       lane: "bulk",
       run: async (ctx, { id }) => drawn(ctx, await rowById(ctx, "files", id)),
     },
-    removeBytes: { lane: "bulk", run: (ctx, { key }) => ctx.store.remove(key) },
+    removeBytes: {
+      lane: "bulk",
+      run: (ctx, data) => removeUnlessBackingUp(ctx, "removeBytes", data),
+    },
   },
   sweeps: [{ name: "unattached uploads", every: HOUR, run: forgetUnattachedUploads }],
 };

@@ -1,23 +1,60 @@
+import * as z from "zod";
+import { Problem } from "@portal/domain/problems";
+import { anyone } from "#modules/access/service";
 import { fileLinkHolder } from "#modules/files/service";
-import { html, page } from "#platform/page";
+import { html, page, pageHeaders } from "#platform/page";
+import * as shapes from "#platform/shapes";
+import { offlineViewer } from "./offline.js";
+import { shell } from "./shell.js";
 
 const HEAD = html`<link rel="stylesheet" href="/assets/viewer.css" />
   <script type="module" src="/assets/viewer.js"></script>`;
+
+// A refused link still gets the empty viewer, which says why and can ask the app for a new one.
+const viewerOpener = {
+  name: fileLinkHolder.name,
+  authorize: (call) =>
+    fileLinkHolder.authorize(call).catch((error) => {
+      if (!(error instanceof Problem)) throw error;
+      call.reply.code(error.status);
+    }),
+};
 
 const routes = [
   {
     method: "GET",
     url: "/links/:token/view",
     summary: "Show a file by its signed link",
-    access: fileLinkHolder,
+    access: viewerOpener,
     response: "text/html",
-    handler({ ctx, file, params }) {
-      const source = `/links/${params.token}`;
-      const body =
-        file.mime === "application/pdf"
-          ? html`<div id="pages" data-source="${source}"><p role="status">Opening…</p></div>`
-          : html`<img src="${source}" alt="${file.name}" />`;
-      return page(ctx, { title: file.name, head: HEAD, body });
+    handler: ({ ctx, file, params }) =>
+      page(ctx, {
+        title: file?.name ?? "Document",
+        head: HEAD,
+        body: shell(`/links/${params.token}`),
+        isEmbedded: true,
+      }),
+  },
+  {
+    method: "GET",
+    url: "/viewer",
+    summary: "Read the offline viewer's version",
+    access: anyone,
+    response: z.object({ version: shapes.text }),
+    handler: offlineViewer,
+  },
+  {
+    method: "GET",
+    url: "/viewer/offline",
+    summary: "Download the offline viewer",
+    access: anyone,
+    response: "one HTML file",
+    async handler({ request, reply }) {
+      const { text, gzipped } = await offlineViewer();
+      reply.headers({ ...pageHeaders, "content-disposition": "attachment" });
+      if (!request.headers["accept-encoding"]?.includes("gzip")) return text;
+      reply.header("content-encoding", "gzip");
+      return gzipped;
     },
   },
 ];

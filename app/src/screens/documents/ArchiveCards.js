@@ -1,0 +1,63 @@
+import { colours } from "@portal/domain/look";
+import FolderDown from "lucide-react-native/icons/folder-down";
+import Landmark from "lucide-react-native/icons/landmark";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import AppText from "../../components/AppText";
+import Callout from "../../components/Callout";
+import Tappable from "../../components/Tappable";
+import useAccount from "../../hooks/useAccount";
+import useWrite from "../../hooks/useWrite";
+import { shareLink } from "../../services/downloads";
+import { http } from "../../services/http";
+
+const ArchiveCard = ({ pack, icon: Icon, onLeftOut }) => {
+  const { t } = useTranslation();
+  const { unit } = useAccount();
+  const { run, button } = useWrite(async () => {
+    const link = await http.get(`${unit.path}/archive`, { params: { pack } });
+    onLeftOut(link.leftOut);
+    await shareLink(link);
+  });
+  const colour = button.isDisabled ? colours.faint : colours.action;
+  return (
+    <Tappable
+      className="flex-1 gap-1 rounded-card border border-hairline p-4"
+      aria-busy={button.isBusy}
+      isDisabled={button.isBusy || button.isDisabled}
+      onPress={() => run()}
+    >
+      <View className="mb-1 h-6 w-6 justify-center">
+        {button.isBusy ? (
+          <ActivityIndicator aria-hidden color={colour} />
+        ) : (
+          <Icon size={22} color={colour} strokeWidth={1.5} />
+        )}
+      </View>
+      <AppText variant="label">{t(`documents.packs.${pack}.title`)}</AppText>
+      <AppText variant="detail" tone="muted">
+        {t(button.isDisabled ? "documents.needsConnection" : `documents.packs.${pack}.hint`)}
+      </AppText>
+    </Tappable>
+  );
+};
+
+/** The two ZIPs, each one tap away. */
+const ArchiveCards = () => {
+  const { t } = useTranslation();
+  const [leftOut, setLeftOut] = useState([]);
+  return (
+    <View className="mt-2 gap-3">
+      <View className="flex-row gap-3">
+        <ArchiveCard pack="lender" icon={Landmark} onLeftOut={setLeftOut} />
+        <ArchiveCard pack="all" icon={FolderDown} onLeftOut={setLeftOut} />
+      </View>
+      {leftOut.map((paper) => (
+        <Callout key={paper} tone="warn" text={t(`documents.leftOut.${paper}`)} />
+      ))}
+    </View>
+  );
+};
+
+export default ArchiveCards;
