@@ -3,10 +3,10 @@ import { spawnSync } from "node:child_process";
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /** Runs a command in view of the user, and stops the script if it fails. */
-export function run(command, args, { cwd, env } = {}) {
+export function run(command, args, { cwd, env, stdio = "inherit" } = {}) {
   const options = {
     cwd,
-    stdio: "inherit",
+    stdio,
     shell: process.platform === "win32",
     env: { ...process.env, ...env },
   };
