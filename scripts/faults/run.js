@@ -6,9 +6,9 @@ import { createClient } from "#test/client";
 import { startCommand } from "#test/command";
 import { createInstallation, startLivePortal } from "#test/livePortal";
 import { LAKH } from "#test/maker";
+import { startStandInGateway } from "#test/standInGateway";
 import { startPostgres } from "../postgres.js";
 import { checkLedger } from "./checks.js";
-import { startGateway } from "./gateway.js";
 
 const BUYERS = 12;
 const PATIENCE = 60_000;
@@ -41,18 +41,15 @@ async function pay({ send, insist }, gateway, { owner, unit, instalment }, amoun
   const order = { unitId: unit.id, targetType: "instalment", targetId: instalment.id, amount };
   const headers = async () => ({ ...(await owner.headers()), "idempotency-key": key });
   const { id, handoffUrl } = (await insist("POST", "/payments", order, headers)).body;
-  const checkout = await insist(
-    "POST",
-    `${new URL(handoffUrl).pathname}/checkout`,
-    new URLSearchParams(),
-  );
+  await insist("POST", `${new URL(handoffUrl).pathname}/checkout`, new URLSearchParams());
+  assert.equal(gateway.checkoutOf({ id }).amount, amount);
 
-  const callback = gateway.charge(checkout.headers.get("location"));
+  // Two copies arrive together. The gateway's status stays "pending", so asking it cannot hide a loss.
+  const [body, signature] = gateway.callback({ id, amount });
   await Promise.all([
-    insist("POST", "/gateway/callback", callback.body, callback.headers),
-    send("POST", "/gateway/callback", callback.body, callback.headers()),
+    insist("POST", "/gateway/callback", body, () => signature),
+    send("POST", "/gateway/callback", ...gateway.callback({ id, amount })),
   ]);
-  callback.acknowledge();
   return { id, amount, get: (path) => insist("GET", path, undefined, owner.headers) };
 }
 
@@ -89,9 +86,10 @@ async function payThrough(faults, total, homes, payOnce) {
 export async function runFaults({ payments, kills, report = () => {} }) {
   const postgres = await startPostgres();
   process.on("exit", postgres.stop);
-  const gateway = await startGateway();
+  const gateway = await startStandInGateway();
+  const { url: GATEWAY_URL, secret: GATEWAY_SECRET } = gateway.config;
   const { settings, remove } = await createInstallation(
-    { ...gateway.settings, RATE_LIMIT: "0" },
+    { GATEWAY_URL, GATEWAY_SECRET, RATE_LIMIT: "0" },
     postgres.url,
   );
   const servers = await Promise.all([1, 2].map(() => startCommand("serve", settings)));
@@ -127,7 +125,7 @@ export async function runFaults({ payments, kills, report = () => {} }) {
     return { payments: acknowledged.length, ...tally };
   } finally {
     await Promise.all(servers.map(({ stop }) => stop("SIGKILL")));
-    gateway.stop();
+    gateway.close();
     await portal.close().finally(remove);
   }
 }

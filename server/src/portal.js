@@ -76,13 +76,13 @@ export async function openPortal(config, { extraModules, clock = createClock() }
     ctx,
     sweeps,
 
-    /** Starts answering requests, and returns the address. */
+    /** Starts answering requests, and returns the address that it listens on. */
     async listen() {
       app = await buildApp(ctx);
       config.localUrl = await app
         .listen({ host: config.host, port: config.port })
         .catch((error) => Promise.reject(explainListenFailure(error, config)));
-      return config.publicUrl ?? config.localUrl;
+      return config.localUrl;
     },
 
     startWork() {

@@ -26,7 +26,7 @@ function toProblem(error, constraints) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Problem(CODES_BY_STATUS[error.statusCode] ?? "invalid", error.message);
   }
-  const isLost = CONNECTION_LOST.test(error.code ?? error.message);
+  const isLost = error.syscall === "connect" || CONNECTION_LOST.test(error.code ?? error.message);
   return databaseProblem(error, constraints) ?? new Problem(isLost ? "unavailable" : "internal");
 }
 

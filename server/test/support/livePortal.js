@@ -7,7 +7,7 @@ import { startPortal } from "./startPortal.js";
 
 export const LIVE_SETTINGS = {
   PORT: "0",
-  PUBLIC_URL: "https://portal.example",
+  PUBLIC_URL: "https://127.0.0.1",
   SECRET: "made-up-secret-for-tests-0123456789",
 };
 
