@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, MINUTE } from "@portal/domain/dates";
+import { updateRow } from "#platform/queries";
 import { fileForm } from "#test/client";
 import { LAKH, RUPEE } from "#test/maker";
 import { freshUtr, orderFor, payingHome } from "#test/paying";
@@ -31,6 +32,22 @@ test("a buyer pays the rest of an instalment and gets the receipt", async () => 
   assert.match(receipt.number, /\/000002$/);
   const text = await pdfText((await owner.send("GET", receipt.fileUrl)).bytes);
   assert.match(text, /₹60,000\.00 Rupees Sixty Thousand Only/);
+});
+
+test("an instalment that is not demanded yet comes last, with its expected date", async () => {
+  const home = await make.home();
+  await updateRow(portal.ctx, "bookings", home.booking.id, { promisedPossessionOn: make.day(400) });
+  await make.instalment(home, { step: "possession", dueDate: null });
+  await make.instalment(home, { dueDate: make.day(-1) });
+  const { items, summary } = await home.owner.get(`${home.path}/instalments`);
+  assert.deepEqual(
+    items.map(({ status, expectedDate }) => [status, expectedDate]),
+    [
+      ["overdue", null],
+      ["upcoming", make.day(400)],
+    ],
+  );
+  assert.equal(summary.overdue, LAKH);
 });
 
 test("an amount must be whole paise, above 0 and within what is outstanding", async () => {

@@ -66,7 +66,7 @@ const ScheduleSummary = ({ summary: { total, paid, outstanding, overdue, credit 
           className="grow"
           icon={hasRoom && FileText}
           label={t("payments.statement")}
-          onPress={() => openScreen("Statement")}
+          onPress={() => openScreen("Statement", { kind: "instalment" })}
         />
       </View>
     </View>

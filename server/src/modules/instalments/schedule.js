@@ -3,9 +3,14 @@ import { sql } from "kysely";
 import { summarise } from "@portal/domain/dues";
 import { gstSplit } from "@portal/domain/money";
 import { tdsSplit, tdsStillOwed } from "@portal/domain/tds";
+import { expectedPossessionSql } from "#modules/bookings/service";
 import { creditOf, creditSql } from "#modules/ledger/service";
 import { tdsRule } from "#modules/paymentRules/service";
 import { presentInstalment } from "./service.js";
+
+const expectedDate = sql`case when step = 'possession' then (
+  select ${expectedPossessionSql} from bookings join units on units.id = bookings.unit_id
+  where bookings.id = dues.booking_id) else milestones.planned_date end`;
 
 const pendingPaymentId = sql`(select id from payments where target_id = dues.id and status = 'pending')`;
 
@@ -35,10 +40,7 @@ export async function ownersSchedule(ctx, booking) {
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
     .select(["dues.id", "label", "amount", "paidAmount", "dueDate", "milestoneId", "step"])
-    .select([
-      "milestones.plannedDate as expectedDate",
-      creditSql(bookingId, "instalment").as("credit"),
-    ])
+    .select([expectedDate.as("expectedDate"), creditSql(bookingId, "instalment").as("credit")])
     .select([pendingPaymentId.as("pendingPaymentId"), rejectedPaymentId.as("rejectedPaymentId")])
     .$if(booking.price >= rule.threshold, (query) =>
       query.select([tdsCredited.as("tdsCredited"), tdsInReview.as("tdsInReview")]),
