@@ -38,7 +38,7 @@ test("the first admin of a live portal signs in, sees what is left, and adds a c
     };
     await fillForm(page.getByRole("dialog"), { ...colleague, "Your password": PASSWORD });
     await tap(page, "Add");
-    await expect(page.locator("code")).toHaveText(/^\w{20}$/);
+    await expect(page.locator("code")).toHaveText(/^(\w{4}-){3}\w{4}$/);
     await tap(page, "I have passed it on");
     await expect(page.getByRole("row", { name: /<b>Farhan<\/b>.*Invited/ })).toBeVisible();
 

@@ -69,7 +69,7 @@ describe("two processes started together on an empty database", onPostgresOnly, 
       "--email",
       "Meera@Test.example",
     ]);
-    const given = { email: "meera@test.example", password: /password: (\w+)/.exec(output)[1] };
+    const given = { email: "meera@test.example", password: /password: (\S+)/.exec(output)[1] };
     assert.deepEqual(await through(0).post("/staff/sign-in", given), { next: "newPassword" });
   });
 

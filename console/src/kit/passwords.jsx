@@ -17,7 +17,7 @@ export const NewPasswordInputs = ({ autoFocus }) => (
       source="newPassword"
       autoComplete="new-password"
       autoFocus={autoFocus}
-      helperText="At least 12 characters. A few unrelated words work well."
+      helperText="At least 12 characters, such as a few words"
     />
     <PasswordInput
       source="repeatedPassword"

@@ -1,12 +1,14 @@
+import { randomInt } from "node:crypto";
 import { hash, verify } from "@node-rs/argon2";
 import { DAY, MINUTE } from "@portal/domain/dates";
 import { fieldProblem, Problem } from "@portal/domain/problems";
 import { updateRow } from "#platform/queries";
 import { resetThrottle, throttle } from "#platform/throttle";
-import { randomToken } from "#platform/tokens";
 
 const TRIES = { limit: 10, per: 15 * MINUTE, message: "Too many tries. Wait 15 minutes" };
 const ONE_TIME_LIFETIME = 3 * DAY;
+// No capitals or look-alikes: a one-time password is read out over the phone.
+const SPEAKABLE = "23456789abcdefghjkmnpqrstuvwxyz";
 
 export const forgetWrongPasswords = (ctx, email) => resetThrottle(ctx, `staff:${email}`);
 
@@ -48,7 +50,10 @@ export async function changePassword(ctx, staffId, { password, newPassword }) {
 
 /** A password that lets its holder only choose another, with the columns that store it. */
 export async function makeOneTimePassword(ctx) {
-  const oneTimePassword = randomToken(15).replace(/[-_]/g, "x");
+  const oneTimePassword = "xxxx-xxxx-xxxx-xxxx".replace(
+    /x/g,
+    () => SPEAKABLE[randomInt(SPEAKABLE.length)],
+  );
   const passwordHash = await hash(oneTimePassword);
   return {
     oneTimePassword,
