@@ -62,7 +62,7 @@ test("bookings and earlier payments give the buyer the right balance, quietly an
   ]);
   const payments = csv(
     PAYMENT,
-    ["a 101", "R-2", ago(50), "16,00,000", "RTGS", "TESTN26000000501"],
+    ["a 101", "R-2", ago(50), "16,00,000", "RTGS", "TESTN51000000501"],
     ["A/0101", "R-1", ago(200), "4,20,000", "Chq", "000012"],
   );
 
@@ -167,7 +167,7 @@ test("earlier payments are checked against units, receipts, references and resal
   const unit = labelOf(home);
   await commit(
     "payments",
-    csv(PAYMENT, [unit, "R-1", ago(20), "1,000", "NEFT", "TESTN26000000601"]),
+    csv(PAYMENT, [unit, "R-1", ago(20), "1,000", "NEFT", "TESTN51000000601"]),
   );
   const { unitId, projectId, price, gstRate } = home.booking;
   const terms = { unitId, projectId, price, gstRate };
@@ -180,7 +180,7 @@ test("earlier payments are checked against units, receipts, references and resal
     PAYMENT,
     [unit, "r-1", ago(20), "2,000", "", ""],
     ["Z-9", "R-2", ago(20), "2,000", "", ""],
-    [unit, "R-3", ago(20), "2,000", "UPI", "testn26000000601"],
+    [unit, "R-3", ago(20), "2,000", "UPI", "testn51000000601"],
     [unit, "R-4", ago(500), "2,000", "", ""],
     [unit, "R-5", ago(-1), "2,000", "", ""],
     [unit, "R-6", ago(20), "20,000", "Cash", ""],
@@ -232,7 +232,7 @@ test("staff can say which column is which, and rows of another project are kept 
 
 test("a failure part way through leaves nothing behind", async () => {
   const { project, send } = await projectWithPlinth();
-  const rows = Array.from({ length: 260 }, (_, at) => [
+  const rows = Array.from({ length: 510 }, (_, at) => [
     "A",
     at + 1,
     "Meera Joshi",
@@ -241,14 +241,14 @@ test("a failure part way through leaves nothing behind", async () => {
     ago(9),
     "",
   ]);
-  await sql`alter table units add constraint test_fault check (number <> '260') not valid`.execute(
+  await sql`alter table units add constraint test_fault check (number <> '510') not valid`.execute(
     ctx.db,
   );
   ctx.log.level = "silent";
   const { lines, body } = await send("bookings", csv(BOOKING, ...rows));
   ctx.log.level = "error";
   await sql`alter table units drop constraint test_fault`.execute(ctx.db);
-  assert.equal(lines.at(-2).done, 250);
+  assert.equal(lines.at(-2).done, 500);
   assert.match(body.problem.message, /Nothing was imported/);
   for (const table of ["units", "imports"])
     assert.equal(await rowsIn(table, { projectId: project.id }), 0);

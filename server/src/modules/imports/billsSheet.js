@@ -1,3 +1,4 @@
+import { monthLabel } from "@portal/domain/dates";
 import { moneyCell, moneyOrZeroCell } from "#platform/sheets/cells";
 import { dayCell, monthCell } from "#platform/sheets/dayCells";
 import {
@@ -51,6 +52,14 @@ function interpret(table, rows) {
     const place = values && placeOf(table, row, values);
     if (!place || !isFirst(row, `${unitKey(place)} ${values.period}`)) return [];
     const { period, amount, lateFee = 0, dueDate, project } = values;
+    // Such as `Apr-26`, which a spreadsheet takes for the 26th of April this year.
+    if (dueDate < period) {
+      table.complain(
+        row.number,
+        "period",
+        `This reads as ${monthLabel(period)}, after its due date`,
+      );
+    }
     return { row: row.number, project, ...place, period, amount, lateFee, dueDate };
   });
 }

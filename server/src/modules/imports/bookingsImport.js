@@ -170,7 +170,7 @@ async function save(ctx, projectId, entries) {
 export default {
   plan,
   save,
-  batchSize: 250,
+  batchSize: 500,
   shown: {
     Unit: unitLabel,
     Owners: ({ owners }) =>

@@ -114,7 +114,7 @@ export default {
   // Oldest first, so that each pays the dues that it paid at the time.
   orderBy: "receivedOn",
   save: (ctx, projectId, entries) => addEarlierPayments(ctx, entries),
-  batchSize: 500,
+  batchSize: 1000,
   shown: {
     Unit: unitLabel,
     Receipt: ({ receiptNumber }) => receiptNumber,

@@ -26,9 +26,11 @@ export const towerKey = (tower) => unpadded(tower.replace(TOWER_WORD, ""));
 /** The same for `Tower A, 0101` and `a, 101`. */
 export const unitKey = ({ tower, number }) => `${towerKey(tower)} ${unpadded(number)}`;
 
+const unitCode = codeCell(text(60));
+
 function unitCell(cell) {
   if (/\d{3} ?[,&] ?\d{3}/.test(cell)) return new Fault("Give each unit a row of its own");
-  if (!BECAME_A_DATE.test(cell)) return codeCell(text(60))(cell);
+  if (!BECAME_A_DATE.test(cell)) return unitCode(cell);
   return new Fault(`The spreadsheet turned this unit into the date ${cell}. Format it as Text`);
 }
 
