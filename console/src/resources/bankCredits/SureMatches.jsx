@@ -1,0 +1,45 @@
+import { Button } from "@mui/material";
+import { counted } from "@portal/domain/imports";
+import { rupees } from "@portal/domain/money";
+import { useMutation } from "@tanstack/react-query";
+import { useGetList, useListContext, useNotify, useRefresh } from "react-admin";
+import { callApi } from "../../api.js";
+
+// The server confirms a batch at a time, so that buyers' own payments never wait long.
+async function confirmAll(projectId) {
+  const total = { confirmed: 0, amount: 0 };
+  for (;;) {
+    const batch = await callApi("POST", "/staff/bank-credits/confirm-sure", { projectId });
+    total.confirmed += batch.confirmed;
+    total.amount += batch.amount;
+    if (batch.left === 0 || batch.confirmed === 0) return total;
+  }
+}
+
+export function SureMatches() {
+  const { filterValues, setFilters } = useListContext();
+  const [notify, refresh] = [useNotify(), useRefresh()];
+  const { projectId, status, q } = filterValues;
+  const filter = { projectId, status: "sure" };
+  const { total } = useGetList("bank-credits", { filter, pagination: { page: 1, perPage: 1 } });
+  const confirm = useMutation({
+    mutationFn: () => confirmAll(projectId),
+    onSuccess: ({ confirmed, amount }) =>
+      notify(`${counted(confirmed, "receipt")} issued for ${rupees(amount)}`, { type: "success" }),
+    onError: (error) => notify(error.message, { type: "error" }),
+    onSettled: refresh,
+  });
+  if (!total) return null;
+
+  const what = counted(total, "sure match", "sure matches");
+  // Confirming is offered only while the list shows exactly what it would confirm.
+  return status === "sure" && !q ? (
+    <Button variant="contained" loading={confirm.isPending} onClick={() => confirm.mutate()}>
+      Issue receipts for {what}
+    </Button>
+  ) : (
+    <Button variant="contained" onClick={() => setFilters(filter)}>
+      See {what}
+    </Button>
+  );
+}

@@ -1,0 +1,10 @@
+import { Stack, Typography } from "@mui/material";
+
+export const Section = ({ title, children }) => (
+  <Stack component="section" spacing={1} sx={{ pt: 1 }}>
+    <Typography component="h2" sx={{ fontWeight: 600 }}>
+      {title}
+    </Typography>
+    {children}
+  </Stack>
+);
