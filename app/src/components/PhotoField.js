@@ -34,8 +34,14 @@ const PhotoField = ({ form, name, label, limit }) => {
     return setFault(chosen > room ? "limit" : null);
   }
 
-  function remove(index, why = null) {
-    setFault(why);
+  // The phone may clear its cache while a draft waits.
+  function dropMissing(missing) {
+    setFault("unreadable");
+    field.onChange(form.getValues(name).filter((uri) => uri !== missing));
+  }
+
+  function remove(index) {
+    setFault(null);
     field.onChange(field.value.filter((uri, at) => at !== index));
   }
 
@@ -50,8 +56,7 @@ const PhotoField = ({ form, name, label, limit }) => {
             <Image
               source={{ uri }}
               style={TILE}
-              // The phone may clear its cache while a draft waits.
-              onError={() => remove(index, "unreadable")}
+              onError={() => dropMissing(uri)}
               alt={t("common.photos.numbered", { number: index + 1 })}
             />
             <View className="absolute -right-2 -top-2">

@@ -1,4 +1,5 @@
 // Takes a tap on a push, a toast or a row of the feed to its home and screen.
+import { focusManager } from "@tanstack/react-query";
 import i18next from "i18next";
 import { navigationHandle, openScreen } from "../navigation/openScreen";
 import { unitChosen } from "../redux/deviceSlice";
@@ -60,9 +61,9 @@ export function navigatorMounted(unitId) {
   };
 }
 
-/** Whether the very record that `link` opens is on screen. */
+/** Whether the very record that `link` opens is in front of the person. */
 export function isShowing({ screen, params = {} }) {
-  const route = shown && navigationHandle.getCurrentRoute();
+  const route = shown && focusManager.isFocused() && navigationHandle.getCurrentRoute();
   const names = Object.keys(params);
   const isSame = (name) => route.params?.[name] === params[name];
   return route?.name === screen && names.some((name) => /Id$/.test(name)) && names.every(isSame);
