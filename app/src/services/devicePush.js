@@ -63,7 +63,7 @@ export const devicePush = {
 
   onOpen(handler) {
     function open(response) {
-      if (!response) return;
+      if (!response?.notification) return;
       Notifications.clearLastNotificationResponse();
       handler(messageOf(response.notification));
     }
