@@ -50,6 +50,8 @@ test("a query about an instalment is answered, and its thread gives no ids or ph
     params: { ticketId: ticket.id },
     unitId: home.unit.id,
   });
+  const seen = (id) => home.owner.post(`/notifications/read?about=${id}`);
+  assert.deepEqual([await seen(ticket.id), await seen(ticket.id)], [{ count: 1 }, { count: 0 }]);
   const { queries } = await home.owner.get(`${home.path}/home`);
   assert.deepEqual([queries.count, queries.items[0].id], [1, ticket.id]);
 });

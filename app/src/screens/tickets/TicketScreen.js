@@ -8,6 +8,7 @@ import IconButton from "../../components/IconButton";
 import Loaded from "../../components/Loaded";
 import Screen from "../../components/Screen";
 import StatusPill from "../../components/StatusPill";
+import useNewsSeen from "../../hooks/useNewsSeen";
 import useServerData from "../../hooks/useServerData";
 import Composer from "./Composer";
 import HistorySheet from "./HistorySheet";
@@ -18,6 +19,7 @@ const TicketScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useServerData(`/tickets/${route.params.ticketId}`);
   const ticket = query.data;
+  useNewsSeen(ticket?.id, ticket?.updatedAt);
   const [showsHistory, setShowsHistory] = useState(false);
   const actions = ticket && (
     <IconButton icon={Clock} label={t("tickets.history")} onPress={() => setShowsHistory(true)} />

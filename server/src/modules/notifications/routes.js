@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import * as z from "zod";
+import { id } from "@portal/domain/fields";
 import { pushTokenInput } from "@portal/domain/notifications";
 import { allowIf, signedIn } from "#modules/access/service";
 import { newestFirst, pageQuery } from "#platform/paging";
@@ -31,6 +32,9 @@ const markingRead = (ctx, userId) =>
     .where("userId", "=", userId)
     .where("readAt", "is", null);
 
+const linksTo = (recordId) =>
+  sql`${recordId} in (select value from jsonb_each_text(link -> 'params'))`;
+
 export const routes = [
   {
     method: "GET",
@@ -61,10 +65,15 @@ export const routes = [
   {
     method: "POST",
     url: "/notifications/read",
-    summary: "Mark all notifications as read",
+    summary: "Mark as read all notifications, or those about one record",
     access: signedIn,
-    response: shapes.done,
-    handler: async ({ ctx, user }) => void (await markingRead(ctx, user.id).execute()),
+    query: z.object({ about: id.optional() }),
+    response: z.object({ count: shapes.count }),
+    async handler({ ctx, user, query: { about } }) {
+      const unread = markingRead(ctx, user.id);
+      const chosen = about ? unread.where(linksTo(about)) : unread;
+      return { count: (await chosen.returning("id").execute()).length };
+    },
   },
   {
     method: "PUT",

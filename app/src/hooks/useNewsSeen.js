@@ -1,0 +1,16 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { http } from "../services/http";
+import { refreshEverything } from "../services/serverCache";
+
+/** Seeing a record reads the notifications about it. Offline they stay unread. */
+const useNewsSeen = (recordId, updatedAt) =>
+  useEffect(() => {
+    if (!recordId || !focusManager.isFocused()) return;
+    http.post("/notifications/read", {}, { params: { about: recordId } }).then(
+      ({ count }) => count > 0 && refreshEverything(),
+      () => {},
+    );
+  }, [recordId, updatedAt]);
+
+export default useNewsSeen;
