@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { http } from "../src/services/http";
 import { localPush } from "../src/services/localPush";
 import fixture from "../src/services/localPushMessages.json";
 import { make, openAppAndSignIn, press } from "./support/onPhone";
+
+const Notifications = jest.requireMock("expo-notifications");
 
 const arriving = (content) => ({ request: { content } });
 const tapOn = (link) => ({ notification: arriving({ data: { link } }) });

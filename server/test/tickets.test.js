@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { DAY, MINUTE } from "@portal/domain/dates";
+import { createBooking } from "#modules/bookings/service";
 import { openSnagCount } from "#modules/tickets/service";
 import { updateRow } from "#platform/queries";
 import { portalForTests } from "#test/portal";
@@ -226,7 +227,9 @@ test("the next booking of a unit sees none of the earlier one's tickets", async 
   await updateRow(ctx, "bookings", home.booking.id, { endedAt: clock.now() });
   const buyer = await make.person();
   const terms = { price: home.booking.price, gstRate: 500, bookedOn: make.day(0) };
-  await staff().post("/staff/bookings", { ...terms, unitId: home.unit.id, ownerIds: [buyer.id] });
+  await ctx.transact((tx) =>
+    createBooking(tx, { ...terms, unitId: home.unit.id, ownerIds: [buyer.id] }),
+  );
   assert.deepEqual((await buyer.get(`${home.path}/tickets`)).items, []);
   for (const person of [buyer, home.owner]) {
     assert.equal(await statusOf(person, "GET", `/tickets/${ticket.id}`), 403);
