@@ -176,6 +176,7 @@ test("an ambiguous file is stopped with its cause", async () => {
     [csv(TITLES, ROW, OTHER_ROW.with(3, ROW[3])), /^D3 .*is “Meera Joshi” in row 2/],
     [csv(TITLES, ROW, ["A", "103"]), /^C3 Owner is missing/],
     [csv(TITLES, ROW, ["", "", "Dev Nair"]), /^D3 “Dev Nair” needs a mobile number/],
+    [csv(TITLES, ROW, ["B", "", "Dev Nair", "9000000702"]), /^B3 Unit is missing/],
     [csv(ROW, TITLES, OTHER_ROW), /^1 This row is above the column titles/],
     [csv([...TITLES, "Status"], [...ROW, "Cancelled"]), /^G2 .*marked “Cancelled”/],
     [workbook({ One: [TITLES, ROW.with(5, dateCell("2026-03-04")), OTHER_ROW] }), /^F2 .*swapped/],

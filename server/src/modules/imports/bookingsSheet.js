@@ -1,11 +1,12 @@
 // A booking is one row, or several rows of one unit, each adding an instalment or an owner.
 import { GST_RATES } from "@portal/domain/bookings";
+import { unitLabel } from "@portal/domain/homes";
 import { counted } from "@portal/domain/imports";
 import { percentLabel, rupees, sumOf, withGst } from "@portal/domain/money";
 import { phoneLabel } from "@portal/domain/phones";
 import { quoted } from "#platform/sheets/findings";
 import { fields, INSTALMENT_SLOTS, OWNER_SLOTS } from "./bookingFields.js";
-import { listed, placeOf, unitKey, withoutRemarks } from "./unitRows.js";
+import { listed, placeOf, towerKey, unitKey, withoutRemarks } from "./unitRows.js";
 
 const TERMS = listed("price, gstRate, bookedOn, plan, agreementRegisteredOn, handoverDate, layout");
 const BETWEEN_NAMES = / ?(?:[,;&]|(?<!\b[sdwc])\/|\band\b) ?/i;
@@ -133,9 +134,17 @@ function interpret(table, rows) {
   const blankTerms = Object.fromEntries(TERMS.map((name) => [name, null]));
   let above;
 
+  function continuesAbove(row) {
+    if (!above || table.isFilled(row, "unit") || table.isFilled(row, "price")) return false;
+    if (towerKey(table.text(row, "tower") || above.tower) !== towerKey(above.tower)) return false;
+    if (table.isFilled(row, "owner1")) {
+      table.note(row.number, "owner1", `No unit here, so read as an owner of ${unitLabel(above)}`);
+    }
+    return true;
+  }
+
   function bookingOf(row) {
-    const hasTerms = table.isFilled(row, "price");
-    if (above !== undefined && !table.isFilled(row, "unit") && !hasTerms) return above;
+    if (continuesAbove(row)) return above;
     const unit = table.peek(row, "unit");
     const place = unit && placeOf(table, row, { tower: table.peek(row, "tower"), unit });
     if (!place) return null;
