@@ -8,6 +8,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, View } from "react-native";
 import { pickPhotos } from "../services/photoPicking";
+import { showFailure } from "../services/toasts";
 import AppText from "./AppText";
 import Button from "./Button";
 import Callout from "./Callout";
@@ -22,34 +23,34 @@ const SOURCES = { camera: Camera, gallery: Images };
 const PhotoField = ({ form, name, label, limit }) => {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
-  const [fault, setFault] = useState(null);
+  const [deniedSource, setDeniedSource] = useState(null);
   const room = limit - field.value.length;
+  // A toast, because on a small phone the space under the tiles is out of sight.
+  const refuse = (why) => showFailure(t(`common.photos.${why}`, { count: limit }));
 
   async function add(source) {
-    if (room <= 0) return setFault("limit");
+    if (room <= 0) return refuse("limit");
     const { uris, chosen, isDenied } = await pickPhotos(source, room).catch(() => ({}));
-    if (!uris) return setFault(isDenied ? source : "unreadable");
+    setDeniedSource(isDenied ? source : null);
+    if (!uris) return isDenied || refuse("unreadable");
     // Read again: the list may have changed while the photos were being resized.
     field.onChange([...form.getValues(name), ...uris].slice(0, limit));
-    return setFault(chosen > room ? "limit" : null);
+    return chosen > room && refuse("limit");
   }
 
   // The phone may clear its cache while a draft waits.
   function dropMissing(missing) {
-    setFault("unreadable");
+    refuse("unreadable");
     field.onChange(form.getValues(name).filter((uri) => uri !== missing));
   }
 
-  function remove(index) {
-    setFault(null);
-    field.onChange(field.value.filter((uri, at) => at !== index));
-  }
+  const remove = (index) => field.onChange(field.value.filter((uri, at) => at !== index));
 
-  const isDenied = fault in SOURCES;
-  const error =
-    fault && !isDenied ? t(`common.photos.${fault}`, { count: limit }) : fieldState.error?.message;
   return (
-    <Labelled label={limit > 1 ? `${label} (${field.value.length}/${limit})` : label} error={error}>
+    <Labelled
+      label={limit > 1 ? `${label} (${field.value.length}/${limit})` : label}
+      error={fieldState.error?.message}
+    >
       <View className="flex-row flex-wrap gap-3">
         {field.value.map((uri, index) => (
           <View key={index}>
@@ -80,8 +81,8 @@ const PhotoField = ({ form, name, label, limit }) => {
           </Tappable>
         ))}
       </View>
-      {isDenied && (
-        <Callout tone="warn" text={t(`common.photos.denied.${fault}`)}>
+      {deniedSource && (
+        <Callout tone="warn" text={t(`common.photos.denied.${deniedSource}`)}>
           {Platform.OS !== "web" && (
             <Button
               look="link"

@@ -16,7 +16,7 @@ const TicketRow = ({ ticket }) => {
       className="gap-1 border-b border-fill py-4"
     >
       <View className="flex-row items-start gap-3">
-        <AppText variant="row" numberOfLines={2} className="flex-1">
+        <AppText variant="row" numberOfLines={2} className="min-w-0 flex-1">
           {ticket.subject}
         </AppText>
         <StatusPill status={ticket.status} />

@@ -43,7 +43,7 @@ const TicketScreen = ({ route }) => {
         {({ subject, status, history }) => (
           <>
             <View className="flex-row items-center gap-3 border-b border-fill px-5 py-3">
-              <AppText role="heading" aria-level={2} variant="row" className="flex-1">
+              <AppText role="heading" aria-level={2} variant="row" className="min-w-0 flex-1">
                 {subject}
               </AppText>
               <StatusPill status={status} />
