@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 
-const ROWS_AT_A_STRETCH = 500;
+// A request needs several turns of the event loop, and waits for one stretch at each.
+const ROWS_AT_A_STRETCH = 50;
 
 /** `rows.flatMap(convert)`, pausing often enough that requests are answered meanwhile. */
 export async function flatMapPaced(rows, convert) {

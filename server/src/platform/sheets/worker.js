@@ -3,7 +3,7 @@ import { Problem } from "@portal/domain/problems";
 import { readTable } from "./table.js";
 
 // The main thread unpacks one batch at a time, and answers requests in between.
-const BATCH = 2000;
+const BATCH = 250;
 
 const { bytes, kindUrl, ...options } = workerData;
 try {
