@@ -27,7 +27,7 @@ const STEPS = {
   bankAccount: [
     "Add each project's bank account",
     "Buyers see it when they pay by transfer or UPI.",
-    "/bank-accounts",
+    "/developer",
   ],
   sms: ["Send a test SMS", "Customers sign in with a code sent to their phone.", "/system"],
   secondAdmin: [
