@@ -29,3 +29,9 @@ export const billRunInput = billRunScope
     path: ["dueDate"],
     error: "Choose a day in the billed month or later",
   });
+
+/** What a resident should pay next, from their bills with the latest month first. */
+export function duesOf({ items, summary }) {
+  const unpaid = items.filter((bill) => bill.outstanding > 0);
+  return { oldest: unpaid.at(-1) ?? null, unpaidCount: unpaid.length, summary };
+}

@@ -1,1 +1,11 @@
-export default {};
+import BillScreen from "./BillScreen";
+import DuesCard from "./DuesCard";
+import MaintenanceScreen from "./MaintenanceScreen";
+
+export default {
+  screens: {
+    Maintenance: { component: MaintenanceScreen, path: "bills" },
+    Bill: { component: BillScreen, path: "bills/:billId" },
+  },
+  homeCards: [{ name: "bills", order: 22, component: DuesCard }],
+};

@@ -1,16 +1,54 @@
 import Receipt from "@mui/icons-material/ReceiptLongOutlined";
+import { Link } from "@mui/material";
+import { METHOD_LABELS } from "@portal/domain/payments";
+import { TopToolbar } from "react-admin";
 import { BookingField } from "../../kit/BookingField.jsx";
-import { FileLinkField, InstantField, RupeeField } from "../../kit/fields.jsx";
+import { DayField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { ReverseButton } from "../ledger/corrections.jsx";
+import { RecordPaymentButton } from "../ledger/RecordPaymentButton.jsx";
+
+const TABS = {
+  All: {},
+  Instalments: { kind: "instalment" },
+  Maintenance: { kind: "bill" },
+  Reversed: { isReversed: true },
+};
+
+const numberOf = ({ number, fileUrl }) => (
+  <Link href={fileUrl} target="_blank" noWrap>
+    {number}
+  </Link>
+);
+
+const actionOf = ({ reversedAt, paymentId, number, amount }) =>
+  reversedAt ? (
+    <StatusChip status="reversed" />
+  ) : (
+    <ReverseButton paymentId={paymentId} number={number} amount={amount} />
+  );
 
 const list = (
-  <RecordTable filters={[projectFilter]} rowClick={false} empty="No receipts here.">
-    <Col source="number" />
-    <Col source="issuedAt" label="Issued" field={InstantField} />
+  <RecordTable
+    filters={[projectFilter]}
+    tabs={TABS}
+    sort={{ field: "issuedAt", order: "DESC" }}
+    rowClick={false}
+    actions={
+      <TopToolbar>
+        <RecordPaymentButton />
+      </TopToolbar>
+    }
+    empty="No receipts here. Each payment gets one when it is confirmed or recorded."
+  >
+    <Col source="number" render={numberOf} />
+    <Col source="receivedOn" label="Received" field={DayField} />
     <Col label="Booking" field={BookingField} />
+    <Col source="method" render={({ method }) => METHOD_LABELS[method]} />
+    <Col source="bankReference" label="Reference" />
     <Col source="amount" field={RupeeField} align="right" />
-    <Col source="fileUrl" label="PDF" field={FileLinkField} disableSort />
+    <Col label="Actions" render={actionOf} align="right" />
   </RecordTable>
 );
 

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { duesOf } from "@portal/domain/bills";
 import {
   BILL_STATUSES,
   billStatus,
@@ -79,10 +80,6 @@ export const homeCards = {
   bills: {
     when: isResident,
     shape: z.object({ oldest: billShape.nullable(), unpaidCount: shapes.count, summary }),
-    async load(call) {
-      const { items, ...rest } = await billsOf(call);
-      const unpaid = items.filter((bill) => bill.outstanding > 0);
-      return { ...rest, oldest: unpaid.at(-1) ?? null, unpaidCount: unpaid.length };
-    },
+    load: async (call) => duesOf(await billsOf(call)),
   },
 };

@@ -1,0 +1,50 @@
+// Turns a unit's receipts and refunds into the rows of the Receipts screen.
+import { dayInIndia, dayLabel, financialYear } from "@portal/domain/dates";
+import { decimalRupees, sumOf } from "@portal/domain/money";
+import { t } from "i18next";
+import { methodLabel, paidFor } from "./wording";
+
+const fromReceipt = (receipt) => ({
+  ...receipt,
+  type: "receipt",
+  day: dayInIndia(receipt.issuedAt),
+  net: receipt.reversedAt ? 0 : receipt.amount,
+  words: [
+    paidFor(receipt),
+    methodLabel(receipt.method),
+    dayLabel(receipt.receivedOn),
+    receipt.payerName,
+    receipt.reversedAt && t("common.status.reversed"),
+  ],
+});
+
+const fromRefund = (refund) => ({
+  ...refund,
+  type: "refund",
+  day: refund.paidOn,
+  net: -refund.amount,
+  words: [t("receipts.refund"), refund.reason, dayLabel(refund.paidOn)],
+});
+
+// An amount is found whether it is typed as ₹4,72,500 or as 472500.
+const simplified = (text) => text.toLowerCase().replace(/[₹,]/g, "");
+
+function matching(search) {
+  const wanted = simplified(search).split(/\s+/);
+  return ({ words, number, bankReference, amount }) => {
+    const text = simplified([...words, number, bankReference, decimalRupees(amount)].join(" "));
+    return wanted.every((word) => text.includes(word));
+  };
+}
+
+/** Newest first, under a heading for each financial year with the net amount of its rows. */
+export function receiptList({ items, refunds }, search) {
+  const records = [...items.map(fromReceipt), ...refunds.map(fromRefund)]
+    .filter(matching(search))
+    .sort((a, b) => b.day.localeCompare(a.day));
+  const years = [...new Set(records.map((record) => financialYear(record.day)))];
+  return years.flatMap((year) => {
+    const ofYear = records.filter((record) => financialYear(record.day) === year);
+    return [{ id: year, type: "year", net: sumOf(ofYear, (record) => record.net) }, ...ofYear];
+  });
+}

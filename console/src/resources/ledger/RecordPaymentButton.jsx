@@ -1,0 +1,95 @@
+import { RECORDED_METHODS, recordedPaymentInput } from "@portal/domain/accounts";
+import { rupees } from "@portal/domain/money";
+import { METHOD_LABELS } from "@portal/domain/payments";
+import { useEffect, useRef } from "react";
+import { SelectInput, TextInput } from "react-admin";
+import { useFormContext, useWatch } from "react-hook-form";
+import { ActionButton } from "../../kit/ActionButton.jsx";
+import { useApi } from "../../kit/hooks.js";
+import { ChoiceInput, DayInput, RecordInput, RupeeInput } from "../../kit/inputs.jsx";
+import { AllocationPreview } from "./AllocationPreview.jsx";
+import { KIND_LABELS, SideBySide, today } from "./parts.jsx";
+import { useRequestKey } from "./useRequestKey.js";
+
+const REFERENCE_LABELS = { cheque: "Cheque number", cash: "Voucher number (optional)" };
+
+/** Offers a payer's name, without overwriting one that staff typed. */
+function useSuggestedPayer(suggestion) {
+  const { getValues, setValue } = useFormContext();
+  const offered = useRef("");
+  useEffect(() => {
+    if ((getValues("payerName") ?? "") === offered.current) setValue("payerName", suggestion);
+    offered.current = suggestion;
+  }, [suggestion, getValues, setValue]);
+}
+
+function Inputs({ picksBooking }) {
+  const { setValue } = useFormContext();
+  const [bookingId, kind, method] = useWatch({ name: ["bookingId", "targetType", "method"] });
+  const { data: account } = useApi(
+    `/staff/bookings/${bookingId}/open-items`,
+    { kind },
+    { enabled: Boolean(bookingId), gcTime: 0 },
+  );
+  useSuggestedPayer(method === "lender" ? "" : (account?.ownerNames[0] ?? ""));
+  useEffect(() => setValue("targetId", null), [bookingId, kind, setValue]);
+  const methods = RECORDED_METHODS[kind] ?? [];
+
+  return (
+    <>
+      {picksBooking && (
+        <RecordInput
+          source="bookingId"
+          reference="bookings"
+          label="Booking"
+          helperText="Search by unit or owner"
+          autoFocus
+        />
+      )}
+      <SideBySide>
+        <RupeeInput source="amount" autoFocus={!picksBooking} />
+        <ChoiceInput
+          source="method"
+          values={Object.fromEntries(methods.map((name) => [name, METHOD_LABELS[name]]))}
+          isRequired
+        />
+        <TextInput
+          source="bankReference"
+          label={REFERENCE_LABELS[method] ?? "Bank reference (UTR)"}
+        />
+        <DayInput source="receivedOn" label="Date received" />
+        <TextInput source="payerName" label={method === "lender" ? "Lender" : "Paid by"} />
+        <ChoiceInput source="targetType" label="Account" values={KIND_LABELS} isRequired />
+      </SideBySide>
+      <SelectInput
+        source="targetId"
+        label="Pay this first (optional)"
+        emptyText="The oldest due"
+        choices={account?.dues ?? []}
+        optionText={(due) => `${due.label}, ${rupees(due.outstanding)} outstanding`}
+        translateChoice={false}
+      />
+      <AllocationPreview />
+    </>
+  );
+}
+
+/** Without a `bookingId`, staff choose the booking. */
+export function RecordPaymentButton({ bookingId, kind = "instalment" }) {
+  const [requestKey, renewing] = useRequestKey();
+  return (
+    <ActionButton
+      label="Record payment"
+      title="Record a payment that has cleared"
+      submitLabel="Record and issue receipt"
+      variant="contained"
+      route="POST /staff/ledger/payments"
+      schema={recordedPaymentInput}
+      defaults={{ bookingId, requestKey, targetType: kind, method: "cheque", receivedOn: today() }}
+      done={({ receiptNumber }) => `Receipt ${receiptNumber} issued`}
+      {...renewing}
+    >
+      <Inputs picksBooking={!bookingId} />
+    </ActionButton>
+  );
+}

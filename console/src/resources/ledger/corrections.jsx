@@ -1,0 +1,61 @@
+import { Typography } from "@mui/material";
+import { refundInput, reversalInput } from "@portal/domain/accounts";
+import { rupees } from "@portal/domain/money";
+import { RecordContextProvider, TextInput } from "react-admin";
+import { ActionButton } from "../../kit/ActionButton.jsx";
+import { useApi } from "../../kit/hooks.js";
+import { DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { SideBySide, today } from "./parts.jsx";
+import { useRequestKey } from "./useRequestKey.js";
+
+const reason = (props) => (
+  <TextInput source="reason" helperText="The payers are told, and see this reason" {...props} />
+);
+
+export const ReverseButton = ({ paymentId, number, amount }) => (
+  <RecordContextProvider value={{ id: paymentId }}>
+    <ActionButton
+      label="Reverse"
+      title={`Reverse receipt ${number}`}
+      submitLabel={`Reverse ${rupees(amount)}`}
+      color="error"
+      route="POST /staff/payments/:id/reverse"
+      schema={reversalInput}
+      done={(reversal) => `Reversal ${reversal.number} recorded`}
+    >
+      <Typography sx={{ mb: 1 }}>
+        The receipt keeps its number and shows as reversed. What it paid falls due again, from the
+        original date. This cannot be undone.
+      </Typography>
+      {reason({ autoFocus: true })}
+    </ActionButton>
+  </RecordContextProvider>
+);
+
+/** Shows only while the booking has something to refund. */
+export function RefundButton({ bookingId, kind }) {
+  const [requestKey, renewing] = useRequestKey();
+  const refundable = useApi(`/staff/bookings/${bookingId}/open-items`, { kind }).data?.refundable;
+  if (!refundable) return null;
+  return (
+    <ActionButton
+      label="Record refund"
+      variant="outlined"
+      route="POST /staff/ledger/refunds"
+      schema={refundInput}
+      defaults={{ bookingId, kind, requestKey, amount: refundable, paidOn: today() }}
+      done={(refund) => `Refund ${refund.number} recorded`}
+      {...renewing}
+    >
+      <Typography sx={{ mb: 1 }}>
+        Send the money from the bank first, then record it here. This cannot be undone.
+      </Typography>
+      <SideBySide>
+        <RupeeInput source="amount" helperText={`Up to ${rupees(refundable)}`} />
+        <DayInput source="paidOn" label="Date paid" />
+      </SideBySide>
+      <TextInput source="bankReference" label="Bank reference (optional)" />
+      {reason()}
+    </ActionButton>
+  );
+}
