@@ -1,9 +1,13 @@
 import Payments from "@mui/icons-material/PaymentsOutlined";
+import { Stack } from "@mui/material";
 import { dayInIndia, dayLabel, timeLabel } from "@portal/domain/dates";
 import { METHOD_LABELS } from "@portal/domain/payments";
+import { TopToolbar } from "react-admin";
 import { FileLinkField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { ReverseButton } from "../ledger/corrections.jsx";
+import { RecordPaymentButton } from "../ledger/RecordPaymentButton.jsx";
 import { HomeLink, Lines } from "./cells.jsx";
 import { Decisions } from "./Decisions.jsx";
 
@@ -38,15 +42,33 @@ const started = ({ createdAt }) => (
   </span>
 );
 
-const actions = (payment) =>
-  payment.status === "succeeded" ? (
-    <FileLinkField source="receiptUrl" text={payment.receiptNumber} />
-  ) : (
-    <Decisions payment={payment} />
+function actions(payment) {
+  const { id, status, stage, receiptNumber, amount } = payment;
+  if (status !== "succeeded") return <Decisions payment={payment} />;
+  return (
+    <Stack direction="row" spacing={1} sx={{ alignItems: "center", whiteSpace: "nowrap" }}>
+      <FileLinkField source="receiptUrl" text={receiptNumber} />
+      {stage !== "reversed" && (
+        <ReverseButton paymentId={id} number={receiptNumber} amount={amount} />
+      )}
+    </Stack>
   );
+}
+
+const toolbar = (
+  <TopToolbar>
+    <RecordPaymentButton />
+  </TopToolbar>
+);
 
 const list = (
-  <RecordTable tabs={TABS} filters={[projectFilter]} rowClick={false} empty="No payments here.">
+  <RecordTable
+    tabs={TABS}
+    actions={toolbar}
+    filters={[projectFilter]}
+    rowClick={false}
+    empty="No payments here."
+  >
     <Col source="createdAt" label="Started" render={started} />
     <Col label="Home" render={(payment) => <HomeLink record={payment} />} />
     <Col label="For" render={(it) => <Lines first={it.targetLabel} second={it.reference} />} />
