@@ -63,7 +63,7 @@ test("a buyer searches their receipts and downloads a statement", async ({ porta
 
   await tap(phone, "Statement");
   await expect(shown(phone, "Outstanding today")).toBeVisible();
-  expect(await pdfText(await downloaded(phone, "Download PDF"))).toContain("₹30,000.00 Cr");
+  expect(await pdfText(await downloaded(phone, "Download PDF"))).toContain("−₹30,000.00");
   await tap(phone, "Last FY", "radio");
   await expect(shown(phone, /1 Apr \d{4} to 31 Mar/)).toBeVisible();
   expect(String(await downloaded(phone, "Download CSV"))).toMatch(/-03-31,Closing balance,+0\.00/);

@@ -4,7 +4,7 @@ import * as z from "zod";
 import { dayInIndia, dayLabel, daysAfter } from "./dates.js";
 import { DUE_KINDS, lateFeeCharged, summarise } from "./dues.js";
 import { choice, day, optional } from "./fields.js";
-import { rupees, sumOf } from "./money.js";
+import { sumOf } from "./money.js";
 import { METHOD_LABELS } from "./payments.js";
 
 export const periodInput = z
@@ -17,9 +17,6 @@ export const periodInput = z
 export const statementInput = periodInput.safeExtend({
   kind: choice(DUE_KINDS).default("instalment"),
 });
-
-export const balanceLabel = (balance, options) =>
-  balance < 0 ? `${rupees(-balance, options)} Cr` : rupees(balance, options);
 
 const entry = (type, id, facts) => ({
   id: `${type}-${id}`,

@@ -2,8 +2,9 @@ import { Alert, Typography } from "@mui/material";
 import { bankAccountInput, receiptPrefixInput } from "@portal/domain/accounts";
 import { financialYear } from "@portal/domain/dates";
 import { receiptNumber } from "@portal/domain/receipts";
-import { PasswordInput, RecordContextProvider, TextInput } from "react-admin";
+import { RecordContextProvider, TextInput } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
+import { OwnPasswordInput } from "../../kit/passwords.jsx";
 import { FigureTable, SideBySide, today } from "../ledger/parts.jsx";
 
 const accountOf = ({ bankAccount: account }) =>
@@ -59,7 +60,7 @@ const actionsOf = (project) => (
         <TextInput source="ifsc" label="IFSC" />
       </SideBySide>
       <TextInput source="upiId" label="UPI ID (optional)" autoComplete="off" />
-      <PasswordInput source="password" label="Your password" autoComplete="new-password" />
+      <OwnPasswordInput />
     </ActionButton>
   </RecordContextProvider>
 );

@@ -1,7 +1,7 @@
 import Download from "@mui/icons-material/FileDownloadOutlined";
 import { Box, Button, Link, ToggleButton, ToggleButtonGroup, Typography } from "@mui/material";
 import { dayLabel } from "@portal/domain/dates";
-import { balanceLabel } from "@portal/domain/statements";
+import { rupees } from "@portal/domain/money";
 import { useState } from "react";
 import { useRecordContext } from "react-admin";
 import { queryString } from "../../api.js";
@@ -45,7 +45,7 @@ const COLUMNS = [
   { title: "Number", value: numberOf },
   { title: "Charged", value: (row) => row.debit, isMoney: true },
   { title: "Received", value: (row) => row.credit, isMoney: true },
-  { title: "Balance", value: (row) => balanceLabel(row.balance), align: "right" },
+  { title: "Balance", value: (row) => rupees(row.balance), align: "right" },
   { title: "Actions", value: actionOf, align: "right" },
 ];
 

@@ -1,8 +1,7 @@
 import * as z from "zod";
 import { bankAccountInput, developerInput, receiptPrefixInput } from "@portal/domain/accounts";
-import { fieldProblem } from "@portal/domain/problems";
 import { admin, staffWith } from "#modules/access/service";
-import { checkPassword } from "#modules/staff/service";
+import { confirmPassword } from "#modules/staff/service";
 import { recordAudit } from "#platform/audit";
 import { lockedRow, updateRow } from "#platform/queries";
 import * as shapes from "#platform/shapes";
@@ -14,22 +13,11 @@ const texts = (names) =>
 
 async function changeBankAccount({ ctx, actor, params, body }) {
   const { password, accountNumberAgain, ...bankAccount } = body;
-  await checkPassword(ctx, { email: actor.email, password }).catch((error) => {
-    // A 401 would read as the end of the sign-in.
-    const isWrong = error.code === "wrong_password";
-    throw isWrong ? fieldProblem("password", "That is not your password") : error;
-  });
-  // The route's own audit entry follows outside this transaction, and knows only the new account.
-  await ctx.transact(async (tx) => {
-    const { bankAccount: before } = await lockedRow(tx, "projects", params.id);
-    await updateRow(tx, "projects", params.id, { bankAccount });
-    await recordAudit(tx, {
-      staffId: actor.staffId,
-      action: "Replace bank details",
-      recordId: params.id,
-      details: { before, after: bankAccount },
-    });
-  });
+  const { bankAccount: before } = await lockedRow(ctx, "projects", params.id);
+  // The route's own audit entry holds only the new account.
+  const entry = { staffId: actor.staffId, recordId: params.id, details: before };
+  if (before) await recordAudit(ctx, { ...entry, action: "Retire a project's bank account" });
+  await updateRow(ctx, "projects", params.id, { bankAccount });
 }
 
 const routes = [
@@ -85,7 +73,7 @@ const routes = [
     access: admin,
     body: bankAccountInput,
     response: shapes.done,
-    transaction: false, // so that a wrong password counts towards the limit
+    before: ({ ctx, actor, body }) => confirmPassword(ctx, actor, body.password),
     handler: changeBankAccount,
   },
 ];

@@ -79,7 +79,8 @@ export async function issueReceipt(ctx, payment, lines) {
   const issuedAt = ctx.clock.now();
   const numbering = await nextNumber(ctx, booking, dayInIndia(issuedAt));
   const { row, pdf } = drafted({ payment, booking, developer, lines }, { ...numbering, issuedAt });
-  const [fileId] = await promisePdfs(ctx, [pdf]);
+  // Its first reader draws it: drawing now would hold up the payments queued on the counter.
+  const [fileId] = await promisePdfs(ctx, [pdf], { drawNow: false });
   return insertRow(ctx, "receipts", { ...row, fileId });
 }
 

@@ -1,7 +1,7 @@
 import { dayLabel } from "@portal/domain/dates";
 import { colours } from "@portal/domain/look";
 import { rupees, sumOf } from "@portal/domain/money";
-import { balanceLabel, periodLabel } from "@portal/domain/statements";
+import { periodLabel } from "@portal/domain/statements";
 import { letterheadLines } from "#modules/developer/service";
 import { createPaper, MUTED } from "#platform/pdf/paper";
 
@@ -22,7 +22,7 @@ function entryRow({ day, label, number, detail, debit, credit, balance, isRevers
     [[label, SMALL], ...notes.map((note) => [note, { ...MUTED, size: 7.5 }])],
     figure(debit),
     figure(credit),
-    balanceLabel(balance, EXACT),
+    rupees(balance, EXACT),
   ];
 }
 
@@ -32,7 +32,7 @@ const balanceRow = (label, balance, entries = []) => ({
     "",
     label,
     ...["debit", "credit"].map((side) => figure(sumOf(entries, (entry) => entry[side]))),
-    balanceLabel(balance, EXACT),
+    rupees(balance, EXACT),
   ],
 });
 
@@ -58,7 +58,7 @@ export function statementPdf(ctx, { statement, booking, developer }) {
   const { kind, opening, entries, closing, upcoming } = statement;
   const paper = createPaper(ctx, {
     title: "Statement of account",
-    footer: "Cr marks money paid in advance. Payments awaiting confirmation are not included.",
+    footer: "A minus balance is paid in advance. Payments awaiting confirmation are not included.",
     createdAt: ctx.clock.now(),
   });
   paper.letterhead({
