@@ -65,7 +65,7 @@ const StepRow = ({ step, isLast, children }) => {
             variant={state === "current" ? "button" : "row"}
             tone={state === "upcoming" ? "muted" : "ink"}
           >
-            {t(`journey.step.${name}`)}
+            {t(`journey.step.${name}`, { context: state })}
           </AppText>
           {state === "current" && <StatusPill tone="good" label={t("journey.state.current")} />}
         </View>

@@ -21,7 +21,23 @@ export const SideBySide = ({ children }) => (
   </Stack>
 );
 
-export function AddRowButton({ label }) {
+// Left to itself, a row shows its buttons only under the pointer.
+const ROWS = {
+  "& .RaSimpleFormIterator-action": { visibility: "visible" },
+  "& .RaSimpleFormIterator-line": { pt: 1 },
+};
+
+export const Rows = ({ addLabel, ...rest }) => (
+  <SimpleFormIterator
+    disableClear
+    fullWidth
+    sx={ROWS}
+    addButton={<AddRowButton label={addLabel} />}
+    {...rest}
+  />
+);
+
+function AddRowButton({ label }) {
   const { add } = useSimpleFormIterator();
   return (
     <Button size="small" startIcon={<Add />} onClick={() => add()}>
@@ -32,14 +48,9 @@ export function AddRowButton({ label }) {
 
 export const OwnersInput = () => (
   <ArrayInput source="owners" label={false} helperText={false} sx={{ m: 0 }}>
-    <SimpleFormIterator
-      disableClear
-      disableReordering
-      fullWidth
-      addButton={<AddRowButton label="Add a co-owner" />}
-    >
+    <Rows disableReordering addLabel="Add a co-owner">
       <PersonInputs direction="row" />
-    </SimpleFormIterator>
+    </Rows>
   </ArrayInput>
 );
 

@@ -3,18 +3,11 @@ import { dayInIndia } from "@portal/domain/dates";
 import { parseRupees, percentLabel, rupees, WHOLE } from "@portal/domain/money";
 import { advanceWarning, planInput, scheduleByPlan, totalShare } from "@portal/domain/plans";
 import { useState } from "react";
-import {
-  ArrayInput,
-  NumberInput,
-  SimpleFormIterator,
-  TextInput,
-  useInput,
-  useWrappedSource,
-} from "react-admin";
+import { ArrayInput, NumberInput, TextInput, useInput, useWrappedSource } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { Heading } from "../../kit/Heading.jsx";
 import { ChoiceInput, DayInput, RupeeInput } from "../../kit/inputs.jsx";
-import { AddRowButton } from "../bookings/inputs.jsx";
+import { Rows } from "../bookings/inputs.jsx";
 import { PlannedSchedule } from "./SchedulePreview.jsx";
 
 const EXAMPLE_TOTAL = 1_00_00_000_00;
@@ -121,9 +114,9 @@ export const PlanInputs = () => (
       made.
     </Typography>
     <ArrayInput source="parts" label={false}>
-      <SimpleFormIterator disableClear fullWidth addButton={<AddRowButton label="Add a part" />}>
+      <Rows addLabel="Add a part">
         <PartInputs />
-      </SimpleFormIterator>
+      </Rows>
     </ArrayInput>
     <Example />
   </>

@@ -1,6 +1,7 @@
 import Checklist from "@mui/icons-material/ChecklistOutlined";
 import { percentLabel, rupees } from "@portal/domain/money";
 import { planInput } from "@portal/domain/plans";
+import { cloneElement } from "react";
 import { formPages } from "../../kit/formPages.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { PlanInputs } from "./PlanInputs.jsx";
@@ -23,13 +24,17 @@ const defaults = {
   ],
 };
 
+const { create, edit } = formPages({ schema: planInput, Inputs: PlanInputs, defaults });
+const widened = (page) => cloneElement(page, { sx: { maxWidth: 1100 } });
+
 export default {
   resources: [
     {
       name: "payment-plans",
       menu: { group: "Homes", order: 50, label: "Payment plans", icon: Checklist },
       list,
-      ...formPages({ schema: planInput, Inputs: PlanInputs, defaults, width: 1100 }),
+      create: widened(create),
+      edit: widened(edit),
     },
   ],
 };

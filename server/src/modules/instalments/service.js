@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { instalmentStatus, isOverdue, outstandingOn, summarise } from "@portal/domain/dues";
 import { rupees } from "@portal/domain/money";
 import { fieldProblem, Problem } from "@portal/domain/problems";
 import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
 import { announce } from "#modules/notifications/service";
-import { insertRows, rowById, updateRow } from "#platform/queries";
+import { loadRows } from "#platform/bulk";
+import { rowById, updateRow } from "#platform/queries";
 
 export const presentInstalment = (row, today) => ({
   ...row,
@@ -38,9 +40,17 @@ async function changeSchedules(ctx, bookingIds, change) {
 /** Each is `{bookingId, label, amount}` with a `dueDate`, `milestoneId` or `step`. Credit goes to them. */
 export function addInstalments(ctx, instalments) {
   const defaults = { dueDate: null, milestoneId: null, step: null, createdAt: ctx.clock.now() };
-  const rows = instalments.map((each) => ({ ...defaults, ...each, kind: "instalment" }));
+  const rows = instalments.map((each) => ({
+    id: randomUUID(),
+    ...defaults,
+    ...each,
+    kind: "instalment",
+  }));
   const bookingIds = [...new Set(rows.map((row) => row.bookingId))];
-  return changeSchedules(ctx, bookingIds, () => insertRows(ctx, "dues", rows));
+  return changeSchedules(ctx, bookingIds, async () => {
+    await loadRows(ctx, "dues", rows);
+    return rows;
+  });
 }
 
 export const editInstalment = (ctx, { id, bookingId }, terms) =>
