@@ -24,9 +24,10 @@ test("staff record a cheque and reverse it, and the buyer sees both", async ({
     /Plinth.*₹60,000.*Held as credit.*₹15,000/,
   );
   await expect(dialog.getByLabel("Paid by")).toHaveValue("Asha Verma");
+  await fillForm(dialog, { "Paid by": "Kiran Verma" });
   await tap(staff, "Record and issue receipt");
   const row = staff.getByRole("row", { name: /004512/ });
-  await expect(row).toContainText("₹75,000");
+  await expect(row).toContainText(/Kiran Verma.*₹75,000/);
   await expect(staff.getByRole("button", { name: "Record refund" })).toBeVisible();
 
   const phone = await phoneOf(owner);

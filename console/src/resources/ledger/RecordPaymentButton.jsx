@@ -14,13 +14,15 @@ import { useRequestKey } from "./useRequestKey.js";
 const REFERENCE_LABELS = { cheque: "Cheque number", cash: "Voucher number (optional)" };
 
 /** Offers a payer's name, without overwriting one that staff typed. */
-function useSuggestedPayer(suggestion) {
-  const { getValues, setValue } = useFormContext();
-  const offered = useRef("");
+function PayerInput({ suggestion, label }) {
+  const { setValue } = useFormContext();
+  const payerName = useWatch({ name: "payerName" });
+  const isTyped = useRef(false);
+  // The form resets itself as it opens, so the offer is made again whenever the value drifts.
   useEffect(() => {
-    if ((getValues("payerName") ?? "") === offered.current) setValue("payerName", suggestion);
-    offered.current = suggestion;
-  }, [suggestion, getValues, setValue]);
+    if (!isTyped.current && (payerName ?? "") !== suggestion) setValue("payerName", suggestion);
+  });
+  return <TextInput source="payerName" label={label} onChange={() => (isTyped.current = true)} />;
 }
 
 function Inputs({ picksBooking }) {
@@ -31,7 +33,6 @@ function Inputs({ picksBooking }) {
     { kind },
     { enabled: Boolean(bookingId), gcTime: 0 },
   );
-  useSuggestedPayer(method === "lender" ? "" : (account?.ownerNames[0] ?? ""));
   useEffect(() => setValue("targetId", null), [bookingId, kind, setValue]);
   const methods = RECORDED_METHODS[kind] ?? [];
 
@@ -58,7 +59,10 @@ function Inputs({ picksBooking }) {
           label={REFERENCE_LABELS[method] ?? "Bank reference (UTR)"}
         />
         <DayInput source="receivedOn" label="Date received" />
-        <TextInput source="payerName" label={method === "lender" ? "Lender" : "Paid by"} />
+        <PayerInput
+          suggestion={method === "lender" ? "" : (account?.ownerNames[0] ?? "")}
+          label={method === "lender" ? "Lender" : "Paid by"}
+        />
         <ChoiceInput source="targetType" label="Account" values={KIND_LABELS} isRequired />
       </SideBySide>
       <SelectInput
