@@ -7,6 +7,7 @@ import Facts from "../../components/Facts";
 import Loaded from "../../components/Loaded";
 import Screen from "../../components/Screen";
 import Scroller from "../../components/Scroller";
+import InstalmentEvidence from "../progress/InstalmentEvidence";
 import DueReceipts from "../receipts/DueReceipts";
 import AskRow from "./AskRow";
 import { dueLabel } from "./dueLabel";
@@ -49,6 +50,7 @@ const Details = ({ instalment }) => {
       <AskRow instalmentId={id} />
       <TdsSection instalment={instalment} />
       <DueReceipts kind="instalment" dueId={id} />
+      <InstalmentEvidence instalment={instalment} />
       <OtherAttempts targetType="instalment" targetId={id} />
     </Scroller>
   );

@@ -1,38 +1,36 @@
-import { radii } from "@portal/domain/look";
 import Images from "lucide-react-native/icons/images";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import AppText from "../../components/AppText";
-import Photo from "../../components/Photo";
 import RecordList from "../../components/RecordList";
 import Screen from "../../components/Screen";
 import useAccount from "../../hooks/useAccount";
 import usePagedList from "../../hooks/usePagedList";
+import useServerData from "../../hooks/useServerData";
+import MilestoneHeader from "./MilestoneHeader";
+import UpdateItem from "./UpdateItem";
+import useNewUpdates from "./useNewUpdates";
+
+const PAGE = { params: { limit: 10 } };
 
 const MilestoneScreen = ({ route }) => {
   const { t } = useTranslation();
-  const query = usePagedList(
-    `${useAccount().unit.path}/milestones/${route.params.milestoneId}/updates`,
-  );
+  const { milestoneId } = route.params;
+  const listPath = `${useAccount().unit.path}/milestones`;
+  const path = `${listPath}/${encodeURIComponent(milestoneId)}`;
+  const { data: milestone } = useServerData(listPath, {
+    select: ({ items }) => items.find(({ id }) => id === milestoneId),
+  });
+  const feed = usePagedList(`${path}/updates`, PAGE);
+  const newIds = useNewUpdates(path, feed.data?.items);
+
   return (
-    <Screen title={t("progress.title")}>
+    <Screen title={milestone?.title ?? t("progress.title")}>
       <RecordList
-        query={query}
+        query={feed}
         skeleton="photos"
+        extraData={newIds}
+        header={() => milestone && <MilestoneHeader milestone={milestone} />}
         empty={{ icon: Images, title: t("progress.noUpdates"), hint: t("progress.noUpdatesHint") }}
-        renderItem={({ caption, photoUrls }) => (
-          <View className="gap-2 py-3">
-            {photoUrls.map((url) => (
-              <Photo
-                key={url}
-                fileUrl={url}
-                label={caption}
-                style={{ aspectRatio: 4 / 3, borderRadius: radii.photo }}
-              />
-            ))}
-            <AppText>{caption}</AppText>
-          </View>
-        )}
+        renderItem={(update) => <UpdateItem update={update} isNew={newIds.includes(update.id)} />}
       />
     </Screen>
   );

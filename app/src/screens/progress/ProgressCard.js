@@ -1,25 +1,52 @@
+import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { radii } from "@portal/domain/look";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Card from "../../components/Card";
-import Meter from "../../components/Meter";
 import Photo from "../../components/Photo";
 import { openScreen } from "../../navigation/openScreen";
+import NewMarker from "./NewMarker";
+import PercentRing from "./PercentRing";
 
-const ProgressCard = ({ data: { overallPercent, latest } }) => {
+const BANNER = {
+  aspectRatio: 16 / 10,
+  borderTopLeftRadius: radii.card,
+  borderTopRightRadius: radii.card,
+};
+
+const ProgressCard = ({ data: { overallPercent, newCount, photoUrl, latest } }) => {
   const { t } = useTranslation();
   return (
-    <Card className="gap-3" onPress={() => openScreen("Progress")}>
-      {latest?.photoUrls[0] && (
-        <Photo
-          fileUrl={latest.photoUrls[0]}
-          label={latest.milestoneTitle}
-          style={{ aspectRatio: 16 / 10, borderRadius: radii.field }}
-        />
+    <Card onPress={() => openScreen("Progress")}>
+      {Boolean(photoUrl) && (
+        <View className="-mx-5 -mt-5 mb-4">
+          <Photo fileUrl={photoUrl} label={t("progress.construction")} style={BANNER} />
+        </View>
       )}
-      <AppText variant="header">{t("progress.percent", { percent: overallPercent })}</AppText>
-      <Meter share={overallPercent / 100} />
-      <AppText tone="muted">{latest?.caption ?? t("progress.noUpdates")}</AppText>
+      <NewMarker
+        count={newCount}
+        className={photoUrl ? "absolute left-3 top-3" : "mb-3 self-start"}
+      />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <AppText tone="muted">
+            {latest
+              ? t("progress.latest", {
+                  title: t("progress.construction"),
+                  day: dayLabel(dayInIndia(latest.postedAt)),
+                })
+              : t("progress.construction")}
+          </AppText>
+          <AppText variant="header" numberOfLines={2}>
+            {latest?.milestoneTitle ?? t("progress.noUpdates")}
+          </AppText>
+        </View>
+        <PercentRing percent={overallPercent} size={56} />
+      </View>
+      <AppText tone="muted" numberOfLines={2} className="mt-1.5">
+        {latest?.caption ?? t("progress.noUpdatesHint")}
+      </AppText>
     </Card>
   );
 };

@@ -1,17 +1,18 @@
-import { dayLabel } from "@portal/domain/dates";
-import { colours } from "@portal/domain/look";
 import HardHat from "lucide-react-native/icons/hard-hat";
 import { useTranslation } from "react-i18next";
-import { Circle } from "react-native-progress";
-import AppText from "../../components/AppText";
-import Card from "../../components/Card";
 import RecordList from "../../components/RecordList";
-import Row from "../../components/Row";
 import Screen from "../../components/Screen";
-import StatusPill from "../../components/StatusPill";
 import useAccount from "../../hooks/useAccount";
 import useServerData from "../../hooks/useServerData";
-import { openScreen } from "../../navigation/openScreen";
+import OverallCard from "./OverallCard";
+import TimelineItem from "./TimelineItem";
+
+const withNeighbours = ({ items }) =>
+  items.map((milestone, at) => ({
+    ...milestone,
+    previousStatus: items[at - 1]?.status,
+    isLast: at === items.length - 1,
+  }));
 
 const ProgressScreen = () => {
   const { t } = useTranslation();
@@ -20,35 +21,15 @@ const ProgressScreen = () => {
     <Screen title={t("progress.title")}>
       <RecordList
         query={query}
+        select={withNeighbours}
         skeleton="summary"
         empty={{
           icon: HardHat,
           title: t("progress.noMilestones"),
           hint: t("progress.noMilestonesHint"),
         }}
-        header={({ overallPercent }) => (
-          <Card className="mb-3 flex-row items-center gap-4">
-            <Circle
-              size={80}
-              progress={overallPercent / 100}
-              color={colours.accent}
-              animated={false}
-              showsText
-              formatText={() => `${overallPercent}%`}
-            />
-            <AppText variant="header">{t("progress.overall")}</AppText>
-          </Card>
-        )}
-        renderItem={({ id, title, status, plannedDate, actualDate }) => (
-          <Row
-            label={title}
-            detail={t(actualDate ? "progress.completed" : "progress.planned", {
-              day: dayLabel(actualDate ?? plannedDate),
-            })}
-            trailing={<StatusPill status={status} />}
-            onPress={() => openScreen("Milestone", { milestoneId: id })}
-          />
-        )}
+        header={(data) => <OverallCard {...data} />}
+        renderItem={(milestone) => <TimelineItem milestone={milestone} />}
       />
     </Screen>
   );

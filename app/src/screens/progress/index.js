@@ -1,11 +1,25 @@
+import HardHat from "lucide-react-native/icons/hard-hat";
+import GalleryScreen from "./gallery/GalleryScreen";
 import MilestoneScreen from "./MilestoneScreen";
 import ProgressCard from "./ProgressCard";
 import ProgressScreen from "./ProgressScreen";
+
+const OVER_ITS_OPENER = { presentation: "transparentModal", animation: "none" };
 
 export default {
   screens: {
     Progress: { component: ProgressScreen, path: "progress" },
     Milestone: { component: MilestoneScreen, path: "progress/:milestoneId" },
+    Gallery: { component: GalleryScreen, path: "photos", options: OVER_ITS_OPENER },
   },
   homeCards: [{ name: "progress", order: 30, component: ProgressCard }],
+  shortcuts: [
+    {
+      screen: "Progress",
+      label: "progress.history",
+      icon: HardHat,
+      order: 90,
+      when: (unit) => unit.role === "resident" && unit.relation === "owner",
+    },
+  ],
 };

@@ -1,4 +1,16 @@
-import { homeCards, routes } from "./routes.js";
-import { staffRoutes } from "./staffRoutes.js";
+import { progressCard } from "./homeCard.js";
+import { routes } from "./routes.js";
+import { lateMilestones, staffRoutes } from "./staffRoutes.js";
+import { forgetVisits } from "./updates.js";
 
-export default { routes: [...routes, ...staffRoutes], homeCards };
+const inUse = (message) => ({ code: "in_use", message });
+
+export default {
+  routes: [...routes, ...staffRoutes],
+  homeCards: { progress: progressCard },
+  waitingWork: { lateMilestones },
+  erasers: [forgetVisits],
+  constraints: {
+    progress_updates_milestone_id_fkey: inUse("Delete this milestone's updates first"),
+  },
+};

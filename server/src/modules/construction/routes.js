@@ -1,18 +1,28 @@
 import * as z from "zod";
-import { allowIf, isResident, unitMember } from "#modules/access/service";
+import { instant } from "@portal/domain/fields";
+import { allowIf, unitMember } from "#modules/access/service";
 import { newestFirst, pageQuery } from "#platform/paging";
 import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
-import { milestoneShape, updateShape } from "./shapes.js";
+import { isNewTo, isOwnMilestone, presentMilestone, timelineOf } from "./queries.js";
+import { timelineShape, updateShape } from "./shapes.js";
+import { markSeen } from "./updates.js";
 
-const milestonesOf = (ctx, { projectId, tower }) =>
-  ctx.db
-    .selectFrom("milestones")
-    .where("milestones.projectId", "=", projectId)
-    .where((row) => row.or([row("tower", "is", null), row("tower", "=", tower)]));
-
-const percentOf = async (ctx, { projectId }) =>
-  (await rowById(ctx, "projects", projectId)).overallPercent;
+const milestoneFollower = {
+  ...unitMember,
+  name: "member of a unit that the milestone belongs to",
+  async authorize(call) {
+    const { booking } = await unitMember.authorize(call);
+    const milestone = await call.ctx.db
+      .selectFrom("milestones")
+      .select("id")
+      .where("id", "=", call.params.id)
+      .where(isOwnMilestone(booking))
+      .executeTakeFirst();
+    allowIf(milestone);
+    return { booking };
+  },
+};
 
 export const routes = [
   {
@@ -20,55 +30,37 @@ export const routes = [
     url: "/units/:unitId/milestones",
     summary: "List a unit's construction milestones",
     access: unitMember,
-    response: shapes.listOf(milestoneShape, { overallPercent: shapes.count }),
+    response: shapes.listOf(timelineShape, { overallPercent: shapes.count }),
     handler: async ({ ctx, booking }) => ({
-      items: await milestonesOf(ctx, booking)
-        .selectAll()
-        .orderBy("order")
-        .orderBy("plannedDate")
-        .execute(),
-      overallPercent: await percentOf(ctx, booking),
+      items: (await timelineOf(ctx, booking).execute()).map((row) => presentMilestone(row, ctx)),
+      overallPercent: (await rowById(ctx, "projects", booking.projectId)).overallPercent,
     }),
   },
   {
     method: "GET",
     url: "/units/:unitId/milestones/:id/updates",
     summary: "List a milestone's updates",
-    access: unitMember,
+    access: milestoneFollower,
     query: pageQuery,
-    response: shapes.listOf(updateShape),
-    async handler({ ctx, booking, params, query }) {
-      allowIf(
-        await milestonesOf(ctx, booking)
-          .select("id")
-          .where("id", "=", params.id)
-          .executeTakeFirst(),
-      );
+    response: shapes.listOf(updateShape.extend({ isNew: shapes.flag })),
+    handler({ ctx, booking, params, query }) {
       const updates = ctx.db
         .selectFrom("progressUpdates")
         .selectAll()
+        .select(isNewTo(ctx, booking.userId).as("isNew"))
         .where("milestoneId", "=", params.id);
       return newestFirst(updates, "progressUpdates.postedAt", query);
     },
   },
-];
-
-export const homeCards = {
-  progress: {
-    when: (booking) => !isResident(booking),
-    shape: z.object({
-      overallPercent: shapes.count,
-      latest: updateShape.extend({ milestoneTitle: shapes.text }).nullable(),
-    }),
-    async load({ ctx, booking }) {
-      const latest = await milestonesOf(ctx, booking)
-        .innerJoin("progressUpdates", "progressUpdates.milestoneId", "milestones.id")
-        .selectAll("progressUpdates")
-        .select("milestones.title as milestoneTitle")
-        .orderBy("postedAt", "desc")
-        .limit(1)
-        .executeTakeFirst();
-      return { overallPercent: await percentOf(ctx, booking), latest: latest ?? null };
+  {
+    method: "POST",
+    url: "/units/:unitId/milestones/:id/seen",
+    summary: "Mark a milestone's updates as seen, up to an instant",
+    access: milestoneFollower,
+    body: z.object({ until: instant }),
+    response: shapes.done,
+    async handler({ ctx, booking, params, body }) {
+      await markSeen(ctx, { userId: booking.userId, milestoneId: params.id, until: body.until });
     },
   },
-};
+];

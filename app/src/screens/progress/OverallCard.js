@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import Card from "../../components/Card";
+import PercentRing from "./PercentRing";
+
+const OverallCard = ({ overallPercent, items }) => {
+  const { t } = useTranslation();
+  const having = (status) => items.filter((milestone) => milestone.status === status);
+  const [current] = having("inProgress");
+  const ahead = current ?? having("pending")[0];
+  return (
+    <Card className="mb-3 mt-1 flex-row items-center gap-4">
+      <PercentRing percent={overallPercent} size={88} />
+      <View className="flex-1 gap-1">
+        <AppText variant="header">{t("progress.overall")}</AppText>
+        {items.length > 0 && (
+          <AppText tone="muted">
+            {t("progress.doneCount", { done: having("done").length, count: items.length })}
+          </AppText>
+        )}
+        {ahead && (
+          <AppText variant="label" tone="action" numberOfLines={2}>
+            {t(current ? "progress.now" : "progress.next", { title: ahead.title })}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+export default OverallCard;

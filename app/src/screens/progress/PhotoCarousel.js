@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Carousel } from "react-native-reanimated-carousel";
+import AppText from "../../components/AppText";
+import Photo from "../../components/Photo";
+import Tappable from "../../components/Tappable";
+import { GUTTER } from "../../constants/layout";
+import useColumnWidth from "../../hooks/useColumnWidth";
+import { openScreen } from "../../navigation/openScreen";
+import CarouselDots from "./CarouselDots";
+
+// The carousel takes sideways drags only, so that the feed still scrolls from a photo.
+function leaveScrollingToFeed(gesture) {
+  gesture.activeOffsetX([-10, 10]).failOffsetY([-14, 14]);
+  gesture.config.touchAction = "pan-y";
+}
+
+/** Only the thumbnail in view and its neighbours are fetched. */
+const PhotoCarousel = ({ photoUrls, caption }) => {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const width = useColumnWidth() - 2 * GUTTER;
+  const size = { width, height: Math.round((width * 3) / 4) };
+  const total = photoUrls.length;
+
+  const slide = ({ item, index: at }) => (
+    <Tappable
+      aria-hidden={at !== index}
+      tabIndex={at === index ? 0 : -1}
+      onPress={() => openScreen("Gallery", { photoUrls, index: at, caption })}
+    >
+      <View style={{ pointerEvents: "none" }}>
+        <Photo
+          fileUrl={item}
+          label={t("progress.photoOf", { number: at + 1, total, caption })}
+          style={size}
+        />
+      </View>
+    </Tappable>
+  );
+
+  if (total === 1) {
+    return (
+      <View className="overflow-hidden rounded-photo">
+        {slide({ item: photoUrls[0], index: 0 })}
+      </View>
+    );
+  }
+  return (
+    <View className="overflow-hidden rounded-photo bg-fill">
+      <Carousel
+        data={photoUrls}
+        renderItem={slide}
+        loop={false}
+        style={size}
+        itemSize={width}
+        renderWindowSize={2}
+        onSnapToItem={setIndex}
+        onConfigurePanGesture={leaveScrollingToFeed}
+      />
+      <View
+        className="absolute inset-0 items-center justify-between p-3"
+        style={{ pointerEvents: "none" }}
+      >
+        <View aria-hidden className="self-end rounded-full bg-ink/70 px-2.5 py-1">
+          <AppText variant="tag" tone="inverse">
+            {t("progress.counter", { number: index + 1, total })}
+          </AppText>
+        </View>
+        <CarouselDots count={total} index={index} />
+      </View>
+    </View>
+  );
+};
+
+export default PhotoCarousel;

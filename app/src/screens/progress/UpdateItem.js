@@ -1,0 +1,21 @@
+import { instantLabel } from "@portal/domain/dates";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import NewMarker from "./NewMarker";
+import PhotoCarousel from "./PhotoCarousel";
+
+const UpdateItem = ({ update: { caption, photoUrls, postedAt }, isNew }) => (
+  <View className="gap-2 pb-5 pt-3">
+    {/* The list recycles rows, and the key gives other photos a fresh carousel. */}
+    {photoUrls.length > 0 && (
+      <PhotoCarousel key={photoUrls.join()} photoUrls={photoUrls} caption={caption} />
+    )}
+    <View className="mt-1 flex-row flex-wrap items-center gap-2">
+      <AppText variant="label">{instantLabel(postedAt)}</AppText>
+      {isNew && <NewMarker />}
+    </View>
+    <AppText selectable>{caption}</AppText>
+  </View>
+);
+
+export default UpdateItem;

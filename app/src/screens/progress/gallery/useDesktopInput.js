@@ -1,0 +1,4 @@
+// A phone has no wheel or keys.
+const useDesktopInput = () => {};
+
+export default useDesktopInput;

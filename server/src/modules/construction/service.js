@@ -1,0 +1,1 @@
+export { picturedMilestones } from "./queries.js";

@@ -1,0 +1,52 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { MILESTONE_STATUSES } from "@portal/domain/construction";
+import { allowIf, unitOwner } from "#modules/access/service";
+import { picturedMilestones } from "#modules/construction/service";
+import { documentShape, documentsOf } from "#modules/documents/service";
+import { rowById } from "#platform/queries";
+import * as shapes from "#platform/shapes";
+
+const milestoneShape = z.object({
+  id: shapes.id,
+  title: shapes.text,
+  status: z.enum(MILESTONE_STATUSES),
+  plannedDate: shapes.day,
+  actualDate: shapes.day.nullable(),
+  photoCount: shapes.count,
+  latestPhotoUrls: z.array(shapes.text),
+});
+
+export const evidenceRoute = {
+  method: "GET",
+  url: "/units/:unitId/instalments/:id/evidence",
+  summary: "Read an instalment's demand letter, milestone and architect's certificate",
+  access: unitOwner,
+  response: z.object({
+    letter: documentShape.optional(),
+    certificate: documentShape.optional(),
+    milestone: milestoneShape.optional(),
+  }),
+  async handler({ ctx, booking, params }) {
+    const { id, bookingId, milestoneId } = await rowById(ctx, "dues", params.id);
+    allowIf(bookingId === booking.bookingId);
+    const [documents, demand, milestone] = await Promise.all([
+      documentsOf(ctx, booking),
+      ctx.db
+        .selectFrom("demands")
+        .select("documentId")
+        .where("bookingId", "=", bookingId)
+        .where(sql`${id} = any(due_ids)`)
+        .executeTakeFirst(),
+      picturedMilestones(ctx).where("id", "=", milestoneId).executeTakeFirst(),
+    ]);
+    const newest = (paper, isMatch) =>
+      documents.find((each) => each.paper === paper && isMatch(each));
+    return {
+      milestone,
+      letter: newest("demandLetter", (each) => each.dueId === id || each.id === demand?.documentId),
+      certificate:
+        milestone && newest("architectCertificate", (each) => each.milestoneId === milestoneId),
+    };
+  },
+};

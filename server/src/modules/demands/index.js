@@ -1,0 +1,18 @@
+import { evidenceRoute } from "./evidence.js";
+import { drawDemandLetter } from "./pdf.js";
+import { countReady } from "./ready.js";
+import { demanders, staffRoutes } from "./staffRoutes.js";
+
+export default {
+  routes: [evidenceRoute, ...staffRoutes],
+  fileMakers: { demandLetter: drawDemandLetter },
+  waitingWork: {
+    readyDemands: {
+      label: "Demands ready to raise",
+      access: demanders,
+      count: countReady,
+      resource: "demand-runs",
+      filter: {},
+    },
+  },
+};
