@@ -11,5 +11,6 @@ export const thumbnailUrl = (fileUrl) => `${fileUrl}?size=thumbnail`;
 /** Without the characters that a phone, a disk or a ZIP would refuse or misread. */
 export const safeFileName = (name) =>
   name
+    .replace(/: /g, " - ")
     .replace(/[\\/:*?"<>|#%\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu, "-")
     .replace(/^[.\s]+/, "");

@@ -5,9 +5,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Chips from "../../components/Chips";
-import RecordList from "../../components/RecordList";
+import EmptyState from "../../components/EmptyState";
+import Loaded from "../../components/Loaded";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
+import Scroller from "../../components/Scroller";
 import SectionTitle from "../../components/SectionTitle";
 import StatusPill from "../../components/StatusPill";
 import TextBox from "../../components/TextBox";
@@ -15,7 +17,7 @@ import useAccount from "../../hooks/useAccount";
 import useServerData from "../../hooks/useServerData";
 import ArchiveCards from "./ArchiveCards";
 import DocumentRow from "./DocumentRow";
-import { groupsOf, withHeadings } from "./documentRows";
+import { groupsOf, newIn } from "./documentRows";
 import { useKeptUrls } from "./keptPapers";
 
 const DocumentsScreen = () => {
@@ -27,8 +29,9 @@ const DocumentsScreen = () => {
   const isSearching = search.trim() !== "";
 
   const groups = query.data ? groupsOf(query.data, search) : [];
-  const narrowed = isSearching ? [] : groups.filter(({ group }) => group === chosen);
-  const chips = groups.map(({ group, rows }) => ({
+  const choices = [...newIn(groups), ...groups];
+  const narrowed = isSearching ? [] : choices.filter(({ group }) => group === chosen);
+  const chips = choices.map(({ group, rows }) => ({
     value: group,
     label: t(`documents.groups.${group}`),
     count: rows.filter((row) => row.kind === "document").length || undefined,
@@ -37,7 +40,7 @@ const DocumentsScreen = () => {
   const header = ({ items }) =>
     !isSearching && items.length > 0 ? (
       <>
-        <View className="-mx-5 -mt-2">
+        <View className="-mx-5 -mt-4">
           <Chips
             label={t("documents.kind")}
             options={[{ value: null, label: t("common.all") }, ...chips]}
@@ -50,10 +53,12 @@ const DocumentsScreen = () => {
     ) : null;
 
   const rowOf = {
-    heading: ({ group }) => <SectionTitle>{t(`documents.groups.${group}`)}</SectionTitle>,
-    document: (row) => <DocumentRow document={row} isKept={keptUrls.includes(row.fileUrl)} />,
+    document: (row) => (
+      <DocumentRow key={row.id} document={row} isKept={keptUrls.includes(row.fileUrl)} />
+    ),
     expected: ({ paper }) => (
       <Row
+        key={paper}
         icon={FileClock}
         label={t(`documents.papers.${paper}`)}
         detail={t("documents.expectedHint")}
@@ -61,6 +66,17 @@ const DocumentsScreen = () => {
       />
     ),
   };
+
+  const section = ({ group, rows }) => (
+    <View key={group}>
+      <SectionTitle>{t(`documents.groups.${group}`)}</SectionTitle>
+      {rows.map((row) => rowOf[row.kind](row))}
+    </View>
+  );
+
+  const empty = isSearching
+    ? { icon: Search, title: t("documents.noMatch"), hint: t("documents.noMatchHint") }
+    : { icon: FolderOpen, title: t("documents.none"), hint: t("documents.noneHint") };
 
   return (
     <Screen title={t("documents.title")}>
@@ -78,19 +94,16 @@ const DocumentsScreen = () => {
           />
         </View>
       )}
-      <RecordList
-        query={query}
-        select={() => withHeadings(narrowed.length > 0 ? narrowed : groups)}
-        getItemType={(row) => row.kind}
-        header={header}
-        renderItem={(row) => rowOf[row.kind](row)}
-        keyboardDismissMode="on-drag"
-        empty={
-          isSearching
-            ? { icon: Search, title: t("documents.noMatch"), hint: t("documents.noMatchHint") }
-            : { icon: FolderOpen, title: t("documents.none"), hint: t("documents.noneHint") }
-        }
-      />
+      {/* Not a recycling list: it is short, and screen readers need its rows under their headings. */}
+      <Loaded query={query}>
+        {(data) => (
+          <Scroller canRefresh keyboardDismissMode="on-drag">
+            {header(data)}
+            {(narrowed.length > 0 ? narrowed : groups).map(section)}
+            {groups.length === 0 && <EmptyState {...empty} />}
+          </Scroller>
+        )}
+      </Loaded>
     </Screen>
   );
 };

@@ -32,5 +32,8 @@ export function groupsOf({ items, expected }, search) {
     .filter((section) => section.rows.length > 0);
 }
 
-export const withHeadings = (groups) =>
-  groups.flatMap(({ group, rows }) => [{ id: `group ${group}`, kind: "heading", group }, ...rows]);
+/** What has not been opened yet, as a group of its own. */
+export const newIn = (groups) =>
+  [{ group: "new", rows: groups.flatMap(({ rows }) => rows.filter((row) => row.isNew)) }].filter(
+    ({ rows }) => rows.length > 0,
+  );

@@ -28,7 +28,8 @@ const titleCell = ({ title, fileUrl, earlierVersions }) => (
   </Stack>
 );
 
-function stateCell({ withdrawnAt, withdrawalReason, openedAt }) {
+function stateCell({ bookingId, withdrawnAt, withdrawalReason, openedAt }) {
+  if (!withdrawnAt && !bookingId) return <StatusChip label="Shared" tone="busy" />;
   if (!withdrawnAt) {
     return (
       <StatusChip label={openedAt ? "Opened" : "Not opened"} tone={openedAt ? "good" : "neutral"} />

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { uploadTo } from "../../api.js";
 
 const AT_ONCE = 3;
+const FILE_AT_FAULT = [413, 415, 422];
 const LIMIT = UPLOAD_LIMITS.document;
 
 async function outcomeOf(blob) {
@@ -10,7 +11,7 @@ async function outcomeOf(blob) {
   try {
     return { fileUrl: (await uploadTo("/files?kind=document", blob)).fileUrl };
   } catch ({ message, status }) {
-    return { refusal: message, canRetry: !(status >= 400 && status < 500) };
+    return { refusal: message, canRetry: !FILE_AT_FAULT.includes(status) };
   }
 }
 

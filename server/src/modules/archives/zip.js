@@ -1,11 +1,12 @@
 import { once } from "node:events";
 import { Readable } from "node:stream";
+import { constants } from "node:zlib";
 import { ZipArchive } from "archiver";
 import { drawn, fileName } from "#modules/files/service";
 import { rowById } from "#platform/queries";
 
 // Scans barely shrink, but some unzippers refuse a streamed entry that is not deflated.
-const QUICKEST = { zlib: { level: 1 } };
+const QUICKEST = { zlib: { level: 1, strategy: constants.Z_HUFFMAN_ONLY, chunkSize: 128 * 1024 } };
 
 /** Gives each entry a path of its own, even on a disk that ignores case. */
 function pathMaker() {
