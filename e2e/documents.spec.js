@@ -46,8 +46,8 @@ test("staff file an agreement, and its owner reads, zooms and downloads it until
   await expect(desk.getByRole("link", { name: "scan0001.pdf" })).toBeVisible();
   await tap(desk, "Show to owners");
 
-  await expect(phone.getByRole("button", { name: /Agreement for sale.*New/ })).toBeVisible();
-  await tap(phone, /Agreement for sale/);
+  await expect(phone.getByRole("button", { name: /^Agreement for sale.*New/ })).toBeVisible();
+  await tap(phone, /^Agreement for sale/);
   const viewer = phone.frameLocator("iframe");
   const [first, last] = [pageIn(viewer, "Page 1 of 40"), pageIn(viewer, "Page 40 of 40")];
   const fitted = await canvasWidth(first);
@@ -65,9 +65,9 @@ test("staff file an agreement, and its owner reads, zooms and downloads it until
   });
 
   await tap(phone, "Back");
-  await expect(phone.getByRole("button", { name: /Agreement for sale/ })).not.toContainText("New");
+  await expect(phone.getByRole("button", { name: /^Agreement for sale/ })).not.toContainText("New");
   const all = await unzipped((await downloadBy(phone, /Download all/)).bytes);
-  expect(all["Agreement/Agreement for sale.pdf"]).toEqual(bytes);
+  expect(all["Agreement/^Agreement for sale.pdf"]).toEqual(bytes);
   const pack = await unzipped((await downloadBy(phone, /Lender's pack/)).bytes);
   expect(Object.keys(pack)).toEqual([
     "Statement of account.pdf",
@@ -77,9 +77,9 @@ test("staff file an agreement, and its owner reads, zooms and downloads it until
 
   await phone.getByLabel("Search documents").fill("40000");
   await expect(phone.getByRole("button", { name: /^Receipt / })).toBeVisible();
-  await expect(shown(phone, "Agreement for sale")).toHaveCount(0);
+  await expect(phone.getByRole("button", { name: /^Agreement for sale/ })).toHaveCount(0);
   await phone.getByLabel("Search documents").fill("agreement");
-  await expect(shown(phone, "Agreement for sale")).toBeVisible();
+  await expect(phone.getByRole("button", { name: /^Agreement for sale/ })).toBeVisible();
   await tap(desk, "Withdraw");
   await fillForm(desk, { Reason: "Meant for another unit" });
   await tap(desk, "Withdraw");
