@@ -67,7 +67,7 @@ test("staff file an agreement, and its owner reads, zooms and downloads it until
   await tap(phone, "Back");
   await expect(phone.getByRole("button", { name: /^Agreement for sale/ })).not.toContainText("New");
   const all = await unzipped((await downloadBy(phone, /Download all/)).bytes);
-  expect(all["Agreement/^Agreement for sale.pdf"]).toEqual(bytes);
+  expect(all["Agreement/Agreement for sale.pdf"]).toEqual(bytes);
   const pack = await unzipped((await downloadBy(phone, /Lender's pack/)).bytes);
   expect(Object.keys(pack)).toEqual([
     "Statement of account.pdf",
