@@ -4,6 +4,8 @@ import { expect, test } from "./support/fixtures.js";
 
 async function create(staff, menu, values) {
   await tap(staff, menu, "menuitem");
+  // Until then, the Create link on screen belongs to the list before.
+  await expect(staff.getByRole("heading", { name: menu, exact: true })).toBeVisible();
   await tap(staff, "Create", "link");
   await fillForm(staff, values);
 }
