@@ -3,6 +3,7 @@ import * as z from "zod";
 import { isOverdue, outstandingOn } from "./dues.js";
 import { choice, day, id, optional, text } from "./fields.js";
 import { gstSplit, sumOf } from "./money.js";
+import { PAYMENT_STEPS } from "./plans.js";
 import { tdsSplit, tdsStillOwed } from "./tds.js";
 
 export const STEP_TITLES = { agreement: "Agreement registered", possession: "Possession offered" };
@@ -13,7 +14,7 @@ export const demandRequest = z
     projectId: id,
     tower: optional(text(30)),
     milestoneId: optional(id),
-    step: optional(choice(Object.keys(STEP_TITLES))),
+    step: optional(choice(PAYMENT_STEPS)),
     dueDate: day,
   })
   .refine(({ milestoneId, step }) => Boolean(milestoneId) !== Boolean(step), {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
@@ -23,12 +23,15 @@ const PhotoCarousel = ({ photoUrls, caption }) => {
   const width = useColumnWidth() - 2 * GUTTER;
   const size = { width, height: Math.round((width * 3) / 4) };
   const total = photoUrls.length;
+  // A browser ends a mouse drag with a click, which must not open the gallery.
+  const wasDragged = useRef(false);
 
   const slide = ({ item, index: at }) => (
     <Tappable
       aria-hidden={at !== index}
       tabIndex={at === index ? 0 : -1}
-      onPress={() => openScreen("Gallery", { photoUrls, index: at, caption })}
+      onPressIn={() => (wasDragged.current = false)}
+      onPress={() => wasDragged.current || openScreen("Gallery", { photoUrls, index: at, caption })}
     >
       <View style={{ pointerEvents: "none" }}>
         <Photo
@@ -56,6 +59,7 @@ const PhotoCarousel = ({ photoUrls, caption }) => {
         style={size}
         itemSize={width}
         renderWindowSize={2}
+        onScrollStart={() => (wasDragged.current = true)}
         onSnapToItem={setIndex}
         onConfigurePanGesture={leaveScrollingToFeed}
       />

@@ -12,5 +12,6 @@ export default {
   erasers: [forgetVisits],
   constraints: {
     progress_updates_milestone_id_fkey: inUse("Delete this milestone's updates first"),
+    dues_milestone_id_fkey: inUse("Instalments are tied to this milestone"),
   },
 };

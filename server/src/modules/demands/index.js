@@ -1,7 +1,8 @@
+import { salesStaff } from "#modules/bookings/service";
 import { evidenceRoute } from "./evidence.js";
 import { drawDemandLetter } from "./pdf.js";
 import { countReady } from "./ready.js";
-import { demanders, staffRoutes } from "./staffRoutes.js";
+import { staffRoutes } from "./staffRoutes.js";
 
 export default {
   routes: [evidenceRoute, ...staffRoutes],
@@ -9,7 +10,7 @@ export default {
   waitingWork: {
     readyDemands: {
       label: "Demands ready to raise",
-      access: demanders,
+      access: salesStaff,
       count: countReady,
       resource: "demand-runs",
       filter: {},

@@ -3,14 +3,12 @@ import * as z from "zod";
 import { demandRequest } from "@portal/domain/demands";
 import { fileUrlOf, id } from "@portal/domain/fields";
 import { sumOf } from "@portal/domain/money";
-import { staffWith } from "#modules/access/service";
+import { salesStaff } from "#modules/bookings/service";
 import { rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { listReady } from "./ready.js";
 import { previewDemands, raiseDemands } from "./service.js";
-
-export const demanders = staffWith("accounts", "projects");
 
 const PREVIEW_ROWS = 200;
 
@@ -18,7 +16,7 @@ const readyRoute = {
   method: "GET",
   url: "/staff/demands/ready",
   summary: "List the milestones and steps whose demands can be raised",
-  access: demanders,
+  access: salesStaff,
   response: shapes.listOf(
     z.object({
       projectId: shapes.id,
@@ -39,7 +37,7 @@ const previewRoute = {
   method: "GET",
   url: "/staff/demands/preview",
   summary: "Preview demands",
-  access: demanders,
+  access: salesStaff,
   query: demandRequest,
   response: shapes.listOf(
     z.object({
@@ -76,7 +74,7 @@ const raiseRoute = {
   method: "POST",
   url: "/staff/demand-runs",
   summary: "Raise demands",
-  access: demanders,
+  access: salesStaff,
   body: demandRequest,
   response: z.object({ id: shapes.id.optional(), count: shapes.count, amount: shapes.paise }),
   handler: ({ ctx, body }) => raiseDemands(ctx, body),
@@ -92,7 +90,7 @@ const runRoutes = resourceRoutes({
   name: "demand-runs",
   noun: "demand run",
   table: "demandRuns",
-  read: demanders,
+  read: salesStaff,
   select: (ctx) =>
     ctx.db
       .selectFrom("demandRuns")
@@ -127,7 +125,7 @@ const letterRoutes = resourceRoutes({
   name: "demands",
   noun: "demand",
   table: "demands",
-  read: demanders,
+  read: salesStaff,
   select: (ctx) =>
     ctx.db
       .selectFrom("demands")

@@ -1,0 +1,86 @@
+import { Card, Stack, Typography } from "@mui/material";
+import { dayInIndia, dayLabel, daysAfter } from "@portal/domain/dates";
+import { demandRequest, USUAL_DAYS_TO_PAY } from "@portal/domain/demands";
+import { rupees } from "@portal/domain/money";
+import { useRedirect } from "react-admin";
+import { ActionButton } from "../../kit/ActionButton.jsx";
+import { FactRow } from "../../kit/FactRow.jsx";
+import { useApi } from "../../kit/hooks.js";
+import { DayInput } from "../../kit/inputs.jsx";
+import { Loaded } from "../../kit/Loaded.jsx";
+import { TowerInput } from "../../kit/TowerInput.jsx";
+import { DemandPreview } from "./DemandPreview.jsx";
+
+const confirmation = ({ count }) =>
+  count > 0
+    ? `Demands raised: ${count}. Their owners have been told`
+    : "These demands were already raised";
+
+function ReadyCard({
+  projectId,
+  projectName,
+  milestoneId,
+  step,
+  title,
+  actualDate,
+  towers,
+  count,
+  amount,
+}) {
+  const redirect = useRedirect();
+  const dueDate = daysAfter(dayInIndia(new Date()), USUAL_DAYS_TO_PAY);
+  const facts = {
+    [projectName]: title,
+    Completed: actualDate && dayLabel(actualDate),
+    Towers: towers.join(", "),
+    Bookings: count,
+    Amount: rupees(amount),
+  };
+  return (
+    <Card
+      role="group"
+      aria-label={`${title}, ${projectName}`}
+      sx={{ p: 2.5, display: "flex", flexWrap: "wrap", alignItems: "center", gap: 2 }}
+    >
+      <FactRow facts={facts} sx={{ flex: 1 }} />
+      <ActionButton
+        label="Preview and raise"
+        title={`Demands for ${title}`}
+        submitLabel="Raise demands"
+        variant="contained"
+        width="md"
+        route="POST /staff/demand-runs"
+        schema={demandRequest}
+        defaults={{ projectId, milestoneId, step, dueDate }}
+        done={confirmation}
+        onDone={({ id }) => id && redirect("show", "demand-runs", id)}
+      >
+        <Stack direction="row" sx={{ gap: 2, alignItems: "baseline" }}>
+          <TowerInput towers={towers} />
+          <DayInput source="dueDate" helperText="It cannot be changed afterwards" />
+        </Stack>
+        <DemandPreview />
+      </ActionButton>
+    </Card>
+  );
+}
+
+export function ReadyDemands() {
+  return (
+    <Loaded query={useApi("/staff/demands/ready")}>
+      {({ items }) => (
+        <Stack spacing={1.5}>
+          {items.map((ready) => (
+            <ReadyCard key={[ready.projectId, ready.milestoneId, ready.step]} {...ready} />
+          ))}
+          {items.length === 0 && (
+            <Typography color="textSecondary">
+              Nothing is waiting. Instalments appear here once their milestone is done, their
+              agreement is registered or possession is offered.
+            </Typography>
+          )}
+        </Stack>
+      )}
+    </Loaded>
+  );
+}
