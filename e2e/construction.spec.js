@@ -12,6 +12,19 @@ async function drag(page, from, to) {
   await page.mouse.up();
 }
 
+/** `fingersAt` gives each finger's `[x, y]` as the gesture goes from 0 to 1. */
+async function touch(page, fingersAt) {
+  const browser = await page.context().newCDPSession(page);
+  const send = (type, points) =>
+    browser.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+    });
+  for (let step = 0; step <= 10; step += 1)
+    await send(step ? "touchMove" : "touchStart", fingersAt(step / 10));
+  await send("touchEnd", []);
+}
+
 test("acceptance check 2: three milestones appear in order, and the done one shows its date", async ({
   portal,
   phoneOf,
@@ -61,6 +74,11 @@ test("a new update opens in a gallery that swipes, zooms and closes, and is then
     Math.round((await gallery.getByRole("img", { name: "Photo 4" }).boundingBox()).width);
   await phone.mouse.dblclick(200, 400, { delay: 30 });
   await expect.poll(width).toBe(390 * 2.5);
+  await touch(phone, (share) => [
+    [170 - 90 * share, 400],
+    [230 + 90 * share, 400],
+  ]);
+  await expect.poll(width).toBeGreaterThan(390 * 3);
   await phone.mouse.wheel(0, 2000);
   await expect.poll(width).toBe(390);
   await drag(phone, [200, 300], [200, 650]);
@@ -69,6 +87,8 @@ test("a new update opens in a gallery that swipes, zooms and closes, and is then
   await expect(gallery).toBeVisible();
   await phone.keyboard.press("Escape");
   await expect(gallery).toHaveCount(0);
+  await touch(phone, (share) => [[330 - 270 * share, y + 100]]);
+  await expect(shown(phone, "3 / 4")).toBeVisible();
 
   await tap(phone, "Back");
   await expect(phone.getByRole("button", { name: /^Plinth/ })).not.toContainText("new update");

@@ -70,9 +70,11 @@ test("a step is demanded only from the bookings that have reached it", async () 
   );
 });
 
-test("a tower's demands are raised once, however many ask at once, and ended bookings get none", async () => {
+test("a tower's demands are raised once, however many ask at once, and ended or prepaid bookings get none", async () => {
   const { project, milestone, tie, home } = await finishedStage();
   const otherTower = await tiedHome(project, tie, { tower: "B" });
+  const prepaid = await tiedHome(project, tie);
+  await make.received(prepaid, { targetId: prepaid.instalment.id, amount: LAKH });
   const ended = await tiedHome(project, tie);
   await updateRow(ctx, "bookings", ended.booking.id, { endedAt: ctx.clock.now() });
   await make.instalment(home, { dueDate: null, label: "Parking", ...tie });

@@ -11,9 +11,11 @@ import { openScreen } from "../../navigation/openScreen";
 import CarouselDots from "./CarouselDots";
 
 // The carousel takes sideways drags only, so that the feed still scrolls from a photo.
+const SCROLLS_VERTICALLY = { touchAction: "pan-y" };
+
 function leaveScrollingToFeed(gesture) {
   gesture.activeOffsetX([-10, 10]).failOffsetY([-14, 14]);
-  gesture.config.touchAction = "pan-y";
+  Object.assign(gesture.config, SCROLLS_VERTICALLY);
 }
 
 /** Only the thumbnail in view and its neighbours are fetched. */
@@ -30,6 +32,7 @@ const PhotoCarousel = ({ photoUrls, caption }) => {
     <Tappable
       aria-hidden={at !== index}
       tabIndex={at === index ? 0 : -1}
+      style={SCROLLS_VERTICALLY}
       onPressIn={() => (wasDragged.current = false)}
       onPress={() => wasDragged.current || openScreen("Gallery", { photoUrls, index: at, caption })}
     >

@@ -43,7 +43,7 @@ function headline({ dueDate, figures: { balance, arrears } }) {
 }
 
 function stageLines({ stage, photo, ownerNames, unitLabel, project }, hasPhoto) {
-  const posted = hasPhoto && ` The photo was posted on ${dayLabel(dayInIndia(photo.postedAt))}.`;
+  const posted = hasPhoto && `\nThe photo was posted on ${dayLabel(dayInIndia(photo.postedAt))}.`;
   return [
     ["To", MUTED],
     [ownerNames.join(", "), BOLD],

@@ -7,7 +7,7 @@ const isDone = sql`case
   when dues.step = 'agreement' then bookings.agreement_registered_on is not null
   else bookings.possession_offered_on is not null end`;
 
-/** Instalments of standing bookings that have no due date, though their milestone or step is done. */
+/** Standing bookings' instalments with money owed and no due date, though their milestone or step is done. */
 const readyDues = (ctx) =>
   ctx.db
     .selectFrom("dues")
@@ -15,6 +15,7 @@ const readyDues = (ctx) =>
     .innerJoin("units", "units.id", "bookings.unitId")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
     .where("dues.dueDate", "is", null)
+    .whereRef("dues.paidAmount", "<", "dues.amount")
     .where("bookings.endedAt", "is", null)
     .where(isDone);
 
