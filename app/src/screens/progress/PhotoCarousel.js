@@ -10,11 +10,13 @@ import useColumnWidth from "../../hooks/useColumnWidth";
 import { openScreen } from "../../navigation/openScreen";
 import CarouselDots from "./CarouselDots";
 
+const DRAG_DISTANCE = 10;
+
 // The carousel takes sideways drags only, so that the feed still scrolls from a photo.
 const SCROLLS_VERTICALLY = { touchAction: "pan-y" };
 
 function leaveScrollingToFeed(gesture) {
-  gesture.activeOffsetX([-10, 10]).failOffsetY([-14, 14]);
+  gesture.activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE]).failOffsetY([-14, 14]);
   Object.assign(gesture.config, SCROLLS_VERTICALLY);
 }
 
@@ -25,16 +27,22 @@ const PhotoCarousel = ({ photoUrls, caption }) => {
   const width = useColumnWidth() - 2 * GUTTER;
   const size = { width, height: Math.round((width * 3) / 4) };
   const total = photoUrls.length;
+  const pressedAt = useRef(NaN);
+
   // A browser ends a mouse drag with a click, which must not open the gallery.
-  const wasDragged = useRef(false);
+  function open({ nativeEvent }, at) {
+    const wasDragged = Math.abs(nativeEvent.pageX - pressedAt.current) > DRAG_DISTANCE;
+    pressedAt.current = NaN;
+    if (!wasDragged) openScreen("Gallery", { photoUrls, index: at, caption });
+  }
 
   const slide = ({ item, index: at }) => (
     <Tappable
       aria-hidden={at !== index}
       tabIndex={at === index ? 0 : -1}
       style={SCROLLS_VERTICALLY}
-      onPressIn={() => (wasDragged.current = false)}
-      onPress={() => wasDragged.current || openScreen("Gallery", { photoUrls, index: at, caption })}
+      onPointerDown={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
+      onPress={(event) => open(event, at)}
     >
       <View style={{ pointerEvents: "none" }}>
         <Photo
@@ -62,7 +70,6 @@ const PhotoCarousel = ({ photoUrls, caption }) => {
         style={size}
         itemSize={width}
         renderWindowSize={2}
-        onScrollStart={() => (wasDragged.current = true)}
         onSnapToItem={setIndex}
         onConfigurePanGesture={leaveScrollingToFeed}
       />
