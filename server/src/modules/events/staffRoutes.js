@@ -1,0 +1,81 @@
+import * as z from "zod";
+import { eventInput, eventTerms, winnerInput } from "@portal/domain/events";
+import { id } from "@portal/domain/fields";
+import { staffWith } from "#modules/access/service";
+import { rowById } from "#platform/queries";
+import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
+import { callOffEvent, editEvent, nameWinner, publishEvent, removeEntries } from "./service.js";
+import { events, eventShape } from "./views.js";
+
+const hosts = staffWith("facility", "projects");
+
+export const staffRoutes = [
+  ...resourceRoutes({
+    name: "events",
+    noun: "event",
+    table: "events",
+    read: hosts,
+    write: hosts,
+    input: eventInput,
+    editInput: eventTerms,
+    select: (ctx) =>
+      events(ctx)
+        .innerJoin("projects", "projects.id", "events.projectId")
+        .select("projects.name as projectName"),
+    shape: eventShape.extend({ projectName: shapes.text }),
+    sort: ["startAt", "desc"],
+    search: ["title"],
+    filters: { projectId: id },
+    create: ({ ctx, body }) => publishEvent(ctx, body),
+    update: ({ ctx, body }, event) => editEvent(ctx, event, body),
+    remove: ({ ctx }, event) => callOffEvent(ctx, event.id),
+  }),
+  ...resourceRoutes({
+    name: "registrations",
+    noun: "registration",
+    read: hosts,
+    select: (ctx) =>
+      ctx.db
+        .selectFrom("registrations")
+        .innerJoin("users", "users.id", "registrations.userId")
+        .leftJoin("contestEntries as entries", (join) =>
+          join
+            .onRef("entries.eventId", "=", "registrations.eventId")
+            .onRef("entries.userId", "=", "users.id"),
+        )
+        .selectAll("registrations")
+        .select(["name", "phone", "photoUrl"]),
+    shape: z.object({
+      id: shapes.id,
+      name: shapes.text,
+      phone: shapes.text,
+      photoUrl: shapes.text.nullable(),
+      isWinner: shapes.flag,
+      createdAt: shapes.instant,
+    }),
+    sort: ["createdAt", "asc"],
+    search: ["name", "phone"],
+    filters: { eventId: id },
+  }),
+  {
+    method: "POST",
+    url: "/staff/registrations/:id/winner",
+    summary: "Name a winner",
+    access: hosts,
+    body: winnerInput,
+    response: shapes.done,
+    handler: ({ ctx, params, body }) => nameWinner(ctx, params.id, body.points),
+  },
+  {
+    method: "DELETE",
+    url: "/staff/registrations/:id/entry",
+    summary: "Remove a contest entry",
+    access: hosts,
+    response: shapes.done,
+    async handler({ ctx, params }) {
+      const { eventId, userId } = await rowById(ctx, "registrations", params.id);
+      await removeEntries(ctx, { eventId, userId });
+    },
+  },
+];

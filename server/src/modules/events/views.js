@@ -1,0 +1,26 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { EVENT_KINDS } from "@portal/domain/events";
+import * as shapes from "#platform/shapes";
+
+export const eventShape = z.object({
+  id: shapes.id,
+  projectId: shapes.id,
+  title: shapes.text,
+  details: shapes.text.nullable(),
+  kind: z.enum(EVENT_KINDS),
+  startAt: shapes.instant,
+  endAt: shapes.instant,
+  capacity: shapes.count.nullable(),
+  registeredCount: shapes.count,
+  hasEnded: shapes.flag,
+});
+
+export const events = (ctx) =>
+  ctx.db
+    .selectFrom("events")
+    .selectAll("events")
+    .select([
+      sql`(select count(*) from registrations where event_id = events.id)`.as("registeredCount"),
+      sql`end_at <= ${ctx.clock.now()}`.as("hasEnded"),
+    ]);

@@ -1,0 +1,114 @@
+import { sql } from "kysely";
+import * as z from "zod";
+import { choice, id } from "@portal/domain/fields";
+import { NOTICE_CATEGORIES, noticeInput, noticeTerms } from "@portal/domain/notices";
+import { allowIf, isResident, staffWith, unitResident } from "#modules/access/service";
+import { announce } from "#modules/notifications/service";
+import { newestFirst, pageQuery } from "#platform/paging";
+import { rowById } from "#platform/queries";
+import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
+import { postNotice, residentsOf } from "./service.js";
+
+const facility = staffWith("facility", "projects");
+
+const noticeShape = z.object({
+  id: shapes.id,
+  projectId: shapes.id,
+  category: z.enum(NOTICE_CATEGORIES),
+  title: shapes.text,
+  body: shapes.text,
+  postedAt: shapes.instant,
+});
+
+const isRead = ({ userId }) =>
+  sql`exists (select from notice_reads where user_id = ${userId} and notice_id = notices.id)`;
+
+const noticesOf = (ctx, { projectId }) =>
+  ctx.db.selectFrom("notices").where("projectId", "=", projectId);
+
+async function feedOf(ctx, booking, { category, ...page }) {
+  const all = noticesOf(ctx, booking).selectAll().select(isRead(booking).as("isRead"));
+  if (category) return newestFirst(all.where("category", "=", category), "notices.postedAt", page);
+  const others = await newestFirst(all.where("category", "!=", "alert"), "notices.postedAt", page);
+  if (page.cursor) return others;
+  const pinned = await all.where("category", "=", "alert").orderBy("postedAt", "desc").execute();
+  return { ...others, items: [...pinned, ...others.items] };
+}
+
+const routes = [
+  {
+    method: "GET",
+    url: "/units/:unitId/notices",
+    summary: "List a unit's notices, alerts first",
+    access: unitResident,
+    query: pageQuery.extend({ category: choice(NOTICE_CATEGORIES).optional() }),
+    response: shapes.listOf(noticeShape.extend({ isRead: shapes.flag })),
+    handler: ({ ctx, booking, query }) => feedOf(ctx, booking, query),
+  },
+  {
+    method: "POST",
+    url: "/units/:unitId/notices/:id/read",
+    summary: "Mark a notice as read",
+    access: unitResident,
+    response: shapes.done,
+    async handler({ ctx, booking, params }) {
+      allowIf((await rowById(ctx, "notices", params.id)).projectId === booking.projectId);
+      await ctx.db
+        .insertInto("noticeReads")
+        .values({ userId: booking.userId, noticeId: params.id })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    },
+  },
+  ...resourceRoutes({
+    name: "notices",
+    noun: "notice",
+    table: "notices",
+    read: facility,
+    write: facility,
+    input: noticeInput,
+    editInput: noticeTerms,
+    select: (ctx) =>
+      ctx.db
+        .selectFrom("notices")
+        .innerJoin("projects", "projects.id", "notices.projectId")
+        .selectAll("notices")
+        .select("projects.name as projectName")
+        .select(
+          sql`(select count(*) from notice_reads where notice_id = notices.id)`.as("readCount"),
+        ),
+    shape: noticeShape.extend({ projectName: shapes.text, readCount: shapes.count }),
+    sort: ["postedAt", "desc"],
+    search: ["title", "body"],
+    filters: { projectId: id, category: choice(NOTICE_CATEGORIES) },
+    create: ({ ctx, body }) => postNotice(ctx, body),
+    remove: true,
+    afterWrite: ({ ctx, request }, notice) =>
+      request.method !== "POST" && announce(ctx, residentsOf(notice)),
+  }),
+];
+
+const card = {
+  when: isResident,
+  shape: z.object({ unreadCount: shapes.count, top: noticeShape.nullable() }),
+  async load({ ctx, booking }) {
+    const top = await noticesOf(ctx, booking)
+      .where((row) => row.not(isRead(booking)))
+      .selectAll()
+      .select(sql`count(*) over ()`.as("unreadCount"))
+      .orderBy(sql`category = 'alert'`, "desc")
+      .orderBy("postedAt", "desc")
+      .limit(1)
+      .executeTakeFirst();
+    return { unreadCount: top?.unreadCount ?? 0, top: top ?? null };
+  },
+};
+
+export default {
+  routes,
+  homeCards: { notices: card },
+  erasers: [
+    (ctx, userId) => ctx.db.deleteFrom("noticeReads").where("userId", "=", userId).execute(),
+  ],
+};

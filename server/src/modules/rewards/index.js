@@ -1,0 +1,56 @@
+import * as z from "zod";
+import { id } from "@portal/domain/fields";
+import { pointsInput } from "@portal/domain/referrals";
+import { staffWith, unitMember } from "#modules/access/service";
+import { newestFirst, pageQuery } from "#platform/paging";
+import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
+import { addPoints, balanceOf, erasePoints } from "./service.js";
+
+const rewarders = staffWith("projects", "facility");
+const entryShape = z.object({
+  id: shapes.id,
+  points: shapes.count,
+  reason: shapes.text,
+  at: shapes.instant,
+});
+
+const routes = [
+  {
+    method: "GET",
+    url: "/units/:unitId/rewards",
+    summary: "List the caller's points",
+    access: unitMember,
+    query: pageQuery,
+    response: shapes.listOf(entryShape, { balance: shapes.count }),
+    async handler({ ctx, actor: { userId }, query }) {
+      const entries = ctx.db.selectFrom("rewardEntries").selectAll().where("userId", "=", userId);
+      return {
+        ...(await newestFirst(entries, "rewardEntries.at", query)),
+        balance: await balanceOf(ctx, userId),
+      };
+    },
+  },
+  ...resourceRoutes({
+    name: "rewards",
+    noun: "reward entry",
+    table: "rewardEntries",
+    read: rewarders,
+    write: rewarders,
+    input: pointsInput,
+    select: (ctx) =>
+      ctx.db
+        .selectFrom("rewardEntries")
+        .innerJoin("users", "users.id", "rewardEntries.userId")
+        .selectAll("rewardEntries")
+        .select("name"),
+    shape: entryShape.extend({ name: shapes.text }),
+    sort: ["at", "desc"],
+    search: ["name", "reason"],
+    filters: { userId: id },
+    create: ({ ctx, body }) => addPoints(ctx, body),
+    update: false,
+  }),
+];
+
+export default { routes, erasers: [erasePoints] };

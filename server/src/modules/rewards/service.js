@@ -1,0 +1,42 @@
+import { sql } from "kysely";
+import { fieldProblem } from "@portal/domain/problems";
+import { pointsLabel } from "@portal/domain/referrals";
+import { notify } from "#modules/notifications/service";
+import { lockedRow } from "#platform/queries";
+
+export async function balanceOf(ctx, userId) {
+  const total = sql`coalesce(sum(points), 0)::bigint`.as("total");
+  return (
+    await ctx.db
+      .selectFrom("rewardEntries")
+      .select(total)
+      .where("userId", "=", userId)
+      .executeTakeFirst()
+  ).total;
+}
+
+/** `{userId, points, reason, referralId?, eventId?}`. A referral or a win earns once, however often this is called. */
+export async function addPoints(ctx, entry) {
+  const { userId, points, reason } = entry;
+  await lockedRow(ctx, "users", userId);
+  const balance = await balanceOf(ctx, userId);
+  if (balance + points < 0)
+    throw fieldProblem("points", `They have only ${pointsLabel(balance)} points`);
+  const added = await ctx.db
+    .insertInto("rewardEntries")
+    .values({ ...entry, at: ctx.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!added) return null;
+  const title = `${pointsLabel(Math.abs(points))} points ${points > 0 ? "earned" : "deducted"}`;
+  await notify(
+    ctx,
+    { userIds: [userId] },
+    { category: "rewards", title, body: reason, link: { screen: "Referrals" } },
+  );
+  return added;
+}
+
+export const erasePoints = (ctx, userId) =>
+  ctx.db.deleteFrom("rewardEntries").where("userId", "=", userId).execute();

@@ -1,0 +1,28 @@
+import { SECOND } from "@portal/domain/dates";
+import { choice, id } from "@portal/domain/fields";
+import { VISITOR_STATUSES } from "@portal/domain/visitors";
+import { staffWith } from "#modules/access/service";
+import { resourceRoutes } from "#platform/resource";
+import { eraseInvitations, expireVisitors } from "./entries.js";
+import { gateRoutes } from "./gateRoutes.js";
+import { homeCards, residentRoutes } from "./residentRoutes.js";
+import { present, visitors, visitorShape } from "./views.js";
+
+const staffRoutes = resourceRoutes({
+  name: "visitors",
+  noun: "visitor",
+  read: staffWith("facility"),
+  select: visitors,
+  shape: visitorShape,
+  present,
+  sort: ["createdAt", "desc"],
+  search: ["name", "phone", "unitLabel"],
+  filters: { projectId: id, bookingId: id, status: choice(VISITOR_STATUSES) },
+});
+
+export default {
+  routes: [...residentRoutes, ...gateRoutes, ...staffRoutes],
+  homeCards,
+  sweeps: [{ name: "expired visitors", every: 10 * SECOND, run: expireVisitors }],
+  erasers: [eraseInvitations],
+};

@@ -1,0 +1,2 @@
+export { checkIn, checkOut, decide, enterAtGate } from "./entries.js";
+export { issuePass } from "./passes.js";
