@@ -115,14 +115,12 @@ test("plates are stored plain, found by any part, and freed when a booking ends"
 test("a guard who is switched off is signed out at once", async () => {
   const { guard, project } = await livedIn();
   await guard.get("/gate/units");
-  await portal
-    .staff("facility")
-    .put(`/staff/guards/${guard.id}`, {
-      name: guard.name,
-      phone: guard.phone,
-      projectId: project.id,
-      isActive: false,
-    });
+  await portal.staff("facility").put(`/staff/guards/${guard.id}`, {
+    name: guard.name,
+    phone: guard.phone,
+    projectId: project.id,
+    isActive: false,
+  });
   assert.equal((await guard.send("GET", "/gate/units")).status, 401);
 });
 
