@@ -3,6 +3,7 @@ import { persistor, store, wiped } from "../redux/store";
 import { credentials } from "./credentials";
 import { forgetDownloads } from "./downloads";
 import { http } from "./http";
+import { forgetPickedPhotos } from "./pickedPhotos";
 import { cachePersister, serverCache } from "./serverCache";
 
 export async function wipeDevice() {
@@ -14,6 +15,7 @@ export async function wipeDevice() {
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
     forgetDownloads(),
+    forgetPickedPhotos(),
   ]);
 }
 

@@ -9,6 +9,7 @@ const meShape = z.object({
     id: shapes.id,
     phone: shapes.text,
     name: shapes.text,
+    recordName: shapes.text,
     email: shapes.text.nullable(),
     notifyPrefs: z.record(z.string(), shapes.flag),
     deletionRequestedAt: shapes.instant.nullable(),
@@ -55,7 +56,15 @@ function routes({ homeCards }) {
         const guardProject = user.guardProjectId
           ? await rowById(ctx, "projects", user.guardProjectId)
           : undefined;
-        return { user: { ...user, guardProject }, units: await unitsOf(ctx, user.id) };
+        return {
+          user: {
+            ...user,
+            name: user.preferredName ?? user.name,
+            recordName: user.name,
+            guardProject,
+          },
+          units: await unitsOf(ctx, user.id),
+        };
       },
     },
     {

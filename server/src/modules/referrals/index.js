@@ -2,7 +2,6 @@ import * as z from "zod";
 import { choice, id } from "@portal/domain/fields";
 import { REFERRAL_STATUSES, referralInput, referralStatusInput } from "@portal/domain/referrals";
 import { staffWith, unitMember } from "#modules/access/service";
-import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { refer, setReferralStatus } from "./service.js";
@@ -81,15 +80,6 @@ const routes = [
 export default {
   routes,
   constraints: { referrals_active_phone: { code: "duplicate_referral", field: "phone" } },
-  waitingWork: {
-    referrals: {
-      label: "Referrals to contact",
-      access: sales,
-      resource: "referrals",
-      filter: { status: "submitted" },
-      count: (ctx) => countOf(ctx.db.selectFrom("referrals").where("status", "=", "submitted")),
-    },
-  },
   erasers: [
     (ctx, userId) => ctx.db.deleteFrom("referrals").where("referrerId", "=", userId).execute(),
   ],
