@@ -79,8 +79,7 @@ export async function issueReceipt(ctx, payment, lines) {
   const issuedAt = ctx.clock.now();
   const numbering = await nextNumber(ctx, booking, dayInIndia(issuedAt));
   const { row, pdf } = drafted({ payment, booking, developer, lines }, { ...numbering, issuedAt });
-  // Its first reader draws it: drawing now would hold up the payments queued on the counter.
-  const [fileId] = await promisePdfs(ctx, [pdf], { drawNow: false });
+  const [fileId] = await promisePdfs(ctx, [pdf]);
   return insertRow(ctx, "receipts", { ...row, fileId });
 }
 
