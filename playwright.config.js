@@ -7,7 +7,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   forbidOnly: true,
-  // A swipe can be missed on a busy machine. A test that needs a retry is reported as flaky.
+  // A test that needs a retry is reported as flaky.
   retries: 2,
   reporter: "list",
   use: { actionTimeout: 20_000, launchOptions: { executablePath: findChromium() } },
