@@ -1,11 +1,11 @@
 import cookie from "@fastify/cookie";
 import cors from "@fastify/cors";
 import formBody from "@fastify/formbody";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { MINUTE } from "@portal/domain/dates";
 import { Problem } from "@portal/domain/problems";
 import { identifyLiveUser } from "#modules/access/service";
@@ -55,7 +55,9 @@ export async function buildApp(ctx) {
   app.setErrorHandler(errorHandler(ctx, ctx.parts.constraints));
   app.setNotFoundHandler(() => Promise.reject(new Problem("not_found")));
 
-  await app.register(helmet, securityHeaders(ctx.config));
+  // Helmet's Fastify plugin would work its headers out again for every request.
+  const secure = helmet(securityHeaders(ctx.config));
+  app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, done));
   if (ctx.config.isDemo) await app.register(cors, { methods: "GET,POST,PUT,DELETE" });
   await app.register(cookie).register(formBody).register(multipart);
   if (ctx.config.rateLimit) await addRateLimit(app, ctx.config.rateLimit);

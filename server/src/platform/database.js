@@ -2,6 +2,7 @@ import { mkdir } from "node:fs/promises";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import lockfile from "proper-lockfile";
+import { PreparingClient } from "./preparingClient.js";
 
 const { INT8, DATE } = pg.types.builtins;
 pg.types.setTypeParser(INT8, Number);
@@ -10,6 +11,10 @@ pg.types.setTypeParser(DATE, String);
 const CONNECTING = { connectionTimeoutMillis: 10_000, keepAlive: true };
 // A stuck query or a frozen process must not hold a booking's lock for ever.
 const TIMEOUTS = { statement_timeout: 60_000, idle_in_transaction_session_timeout: 120_000 };
+// A connection holds its prepared statements, so it outlives a quiet spell, and is renewed in time.
+const KEEPING = { Client: PreparingClient, idleTimeoutMillis: 300_000, maxLifetimeSeconds: 1800 };
+// Compiling a query to machine code takes longer than any of ours runs.
+const PLANNING = { options: "-c jit=off" };
 
 /** A connection outside the pool, with no timeouts. Its next query reports any loss. */
 export async function connectAlone(url) {
@@ -27,7 +32,14 @@ export async function withConnection(url, work) {
 }
 
 function serverPool({ url, connections = 12, log }) {
-  const pool = new pg.Pool({ connectionString: url, max: connections, ...CONNECTING, ...TIMEOUTS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    ...CONNECTING,
+    ...TIMEOUTS,
+    ...KEEPING,
+    ...PLANNING,
+  });
   const report = (error) => log.warn({ code: error.code }, "Database connection lost");
   pool.on("error", () => {}).on("connect", (client) => client.on("error", report));
   return {

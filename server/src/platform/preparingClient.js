@@ -1,0 +1,28 @@
+import pg from "pg";
+
+const STATEMENTS_PER_CONNECTION = 250;
+const FEW = 20;
+const LONGEST_TEXT = 2000;
+
+const isBulk = (value) => value?.length > (Array.isArray(value) ? FEW : LONGEST_TEXT);
+
+// A kept plan is made for typical values, so bulk work is planned afresh for its real size.
+const isRoutine = (values) =>
+  values?.length > 0 && values.length <= 2 * FEW && !values.some(isBulk);
+
+/** A connection on which PostgreSQL parses and plans each routine statement only once. */
+export class PreparingClient extends pg.Client {
+  #names = new Map();
+
+  #nameOf(text) {
+    if (!this.#names.has(text) && this.#names.size < STATEMENTS_PER_CONNECTION) {
+      this.#names.set(text, `s${this.#names.size}`);
+    }
+    return this.#names.get(text);
+  }
+
+  query(text, values, callback) {
+    const name = typeof text === "string" && isRoutine(values) && this.#nameOf(text);
+    return super.query(name ? { name, text } : text, values, callback);
+  }
+}
