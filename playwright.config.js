@@ -7,8 +7,6 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   forbidOnly: true,
-  // A test that needs a retry is reported as flaky.
-  retries: 2,
   reporter: "list",
   use: { actionTimeout: 20_000, launchOptions: { executablePath: findChromium() } },
 });

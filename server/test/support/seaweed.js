@@ -58,6 +58,8 @@ export async function startSeaweed() {
     if (triesLeft === 0) await stop().then(() => Promise.reject(failure));
     await pause(250);
   }
+  // A new cluster takes one file at once, and holds the next until its volumes are up (15 s).
+  for (const key of ["first", "second"]) await client.putObject(bucket, key, "warming up");
   const settings = {
     S3_URL: `http://127.0.0.1:${port}`,
     S3_BUCKET: bucket,
