@@ -20,4 +20,7 @@ const inOrder = (fields) =>
 export const eventTerms = inOrder(terms);
 export const eventInput = inOrder({ ...terms, projectId: id, kind: choice(EVENT_KINDS) });
 
+/** `photos` holds the one picked photo, not yet uploaded. */
+export const entryDraft = z.object({ photos: z.array(z.string()).length(1, "Add a photo") });
+
 export const winnerInput = z.object({ points: wholeNumber(0, 1_000_000) });

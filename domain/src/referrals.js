@@ -22,3 +22,7 @@ export const pointsInput = z.object({
 });
 
 export const pointsLabel = (points) => new Intl.NumberFormat("en-IN").format(points);
+
+/** `+5,000` or `−2,000` */
+export const pointsChangeLabel = (points) =>
+  `${points > 0 ? "+" : "−"}${pointsLabel(Math.abs(points))}`;

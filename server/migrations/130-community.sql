@@ -85,12 +85,13 @@ create table referrals (
   id uuid primary key default gen_random_uuid(),
   referrer_id uuid not null references users,
   name text not null,
-  phone text not null,
+  phone text, -- null once that person's data is erased
   project_id uuid not null references projects,
   status text not null check (status in ('submitted', 'contacted', 'siteVisit', 'booked', 'rejected')),
   created_at timestamptz not null
 );
 create index on referrals (referrer_id);
+create index on referrals (status, created_at desc);
 create unique index referrals_active_phone on referrals (phone) where status <> 'rejected';
 
 create table events (

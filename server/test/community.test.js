@@ -18,6 +18,15 @@ const publishEvent = ({ project }, values) =>
     endAt: clock.after(2 * HOUR),
     ...values,
   });
+const publishOffer = (values) =>
+  staff.post("/staff/offers", {
+    title: "First choice",
+    body: "Text",
+    validUntil: make.day(0),
+    ...values,
+  });
+const feedOf = async ({ owner }) => (await owner.get("/notifications")).items;
+const titlesFor = async (home) => (await feedOf(home)).map(({ title }) => title).sort();
 const registration = ({ owner, path }, event, method = "POST") =>
   owner.send(method, `${path}/events/${event.id}/registration`);
 const referral = ({ owner, path, project }, phone) =>
@@ -57,12 +66,7 @@ test("alerts are pinned above newer notices, pages miss nothing, and reading is 
 test("staff see who is interested in an offer or a launch, and an ended offer is gone", async () => {
   const { owner, path } = await make.home();
   const launch = await make.project({ status: "launch" });
-  const offer = await staff.post("/staff/offers", {
-    projectId: launch.id,
-    title: "First choice",
-    body: "Text",
-    validUntil: make.day(0),
-  });
+  const offer = await publishOffer({ projectId: launch.id });
   await owner.put(`${path}/offers/${offer.id}/interest`, { isInterested: true });
   await owner.put(`${path}/launches/${launch.id}/interest`, { isInterested: true });
   const { items, launches } = await owner.get(`${path}/offers`);
@@ -126,10 +130,94 @@ test("a contest takes one entry each until it ends, and its winner is named and 
   const [{ id }] = (await staff.get(`/staff/registrations?eventId=${contest.id}`)).items;
   for (const points of [1000, 1000])
     await staff.post(`/staff/registrations/${id}/winner`, { points });
-  assert.deepEqual((await latecomer.owner.get(`${latecomer.path}/events`)).items[0].winnerNames, [
-    "Asha Verma",
+  const [{ entryUrl }] = (await home.owner.get(`${home.path}/events`)).items;
+  assert.deepEqual((await latecomer.owner.get(`${latecomer.path}/events`)).items[0].winners, [
+    { name: "Asha Verma", points: 1000, photoUrl: entryUrl, isMe: false },
   ]);
   assert.equal(await balanceOf(home), 1000);
+  const reopened = { ...contest, endAt: clock.after(DAY) };
+  assert.equal((await staff.send("PUT", `/staff/events/${contest.id}`, reopened)).status, 400);
+});
+
+test("an event that moves or is called off tells only its guests, and leaves no dead link", async () => {
+  const guest = await make.home();
+  const neighbour = await make.home({ project: guest.project });
+  const event = await publishEvent(guest);
+  await registration(guest, event);
+  await staff.put(`/staff/events/${event.id}`, { ...event, startAt: clock.after(MINUTE) });
+  assert.deepEqual(await titlesFor(guest), ["New time: Yoga", "Yoga"]);
+  assert.deepEqual(await titlesFor(neighbour), ["Yoga"]);
+
+  await staff.delete(`/staff/events/${event.id}`);
+  assert.deepEqual(
+    (await feedOf(guest)).map(({ title, link }) => [title, link.screen, link.unitId]),
+    [["Called off: Yoga", "Events", guest.unit.id]],
+  );
+  assert.deepEqual(await titlesFor(neighbour), []);
+});
+
+test("a deleted offer takes its own notifications with it", async () => {
+  const home = await make.home();
+  const [mistake] = [await publishOffer({ title: "Mistake" }), await publishOffer()];
+  await staff.delete(`/staff/offers/${mistake.id}`);
+  assert.deepEqual(await titlesFor(home), ["First choice"]);
+});
+
+test("the export of a project's interest has its launch and its offers, for sales staff only", async () => {
+  const { owner, path } = await make.home({ owner: await make.person({ name: "=Asha" }) });
+  const launch = await make.project({ status: "launch" });
+  for (const offer of [await publishOffer({ projectId: launch.id }), await publishOffer()])
+    await owner.put(`${path}/offers/${offer.id}/interest`, { isInterested: true });
+  await owner.put(`${path}/launches/${launch.id}/interest`, { isInterested: true });
+  const url = `/staff/interests.csv?projectId=${launch.id}`;
+  const [, ...rows] = String((await staff.send("GET", url)).bytes)
+    .trim()
+    .split("\r\n");
+  assert.deepEqual(rows.map((row) => row.split(",").slice(0, 5)).sort(), [
+    ["'=Asha", `'${owner.phone}`, "", "", launch.name],
+    ["'=Asha", `'${owner.phone}`, "", "First choice", launch.name],
+  ]);
+  assert.equal((await portal.staff("facility").send("GET", url)).status, 403);
+});
+
+test("a referrer hears of each stage once", async () => {
+  const home = await make.home();
+  const { body } = await referral(home, make.phone());
+  for (const status of ["contacted", "contacted", "booked"])
+    await staff.put(`/staff/referrals/${body.id}`, { status });
+  assert.deepEqual(await titlesFor(home), ["5,000 points earned", "Your referral: Karthik"]);
+});
+
+test("erasing a person removes their contact-form messages and community data, and nobody else's", async () => {
+  const referrer = await make.home();
+  const phone = make.phone();
+  const { body: referred } = await referral(referrer, phone);
+  await staff.put(`/staff/referrals/${referred.id}`, { status: "booked" });
+  const home = await make.home({ owner: await make.person({ phone }) });
+  const { owner, path } = home;
+  for (const sender of [phone, referrer.owner.phone])
+    await portal.nobody.post("/enquiries", { name: "Asha", phone: sender, message: "Call me" });
+  const [offer, event] = [await publishOffer(), await publishEvent(home)];
+  await owner.put(`${path}/offers/${offer.id}/interest`, { isInterested: true });
+  await registration(home, event);
+  const { body: own } = await referral(home, make.phone());
+  await staff.put(`/staff/referrals/${own.id}`, { status: "booked" });
+
+  await owner.post("/me/deletion-request");
+  await staff.post(`/staff/deletion-requests/${owner.id}/process`);
+  for (const list of [
+    `enquiries?q=${phone.slice(3)}`,
+    `referrals?q=${phone.slice(3)}`,
+    `referrals?id=${own.id}`,
+    `interests?offerId=${offer.id}`,
+    `registrations?eventId=${event.id}`,
+    `rewards?userId=${owner.id}`,
+  ])
+    assert.equal((await staff.get(`/staff/${list}`)).total, 0, list);
+  assert.equal((await staff.get(`/staff/enquiries?q=${referrer.owner.phone.slice(3)}`)).total, 1);
+  assert.equal(await balanceOf(referrer), 5000);
+  const gift = { userId: owner.id, points: 10, reason: "Gift" };
+  assert.equal((await staff.send("POST", "/staff/rewards", gift)).status, 400);
 });
 
 test(

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { DAY, HOUR } from "@portal/domain/dates";
 import { enquiryInput } from "@portal/domain/signIn";
 import { anyone, anyStaff } from "#modules/access/service";
-import { countOf, insertRow, updateRow } from "#platform/queries";
+import { countOf, insertRow, rowById, updateRow } from "#platform/queries";
 import { addressOf } from "#platform/rateLimit";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -58,8 +58,15 @@ const routes = [
   },
 ];
 
+// A message has no account behind it, so it is matched by its number.
+async function eraseEnquiries(ctx, userId) {
+  const { phone } = await rowById(ctx, "users", userId);
+  await ctx.db.deleteFrom("enquiries").where("phone", "=", phone).execute();
+}
+
 export default {
   routes,
+  erasers: [eraseEnquiries],
   waitingWork: {
     enquiries: {
       label: "Contact-form messages",

@@ -6,7 +6,7 @@ import { newestFirst, pageQuery } from "#platform/paging";
 import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { cancelRegistration, enterContest, register } from "./service.js";
-import { events, eventShape } from "./views.js";
+import { events, eventShape, registrants } from "./views.js";
 
 const EVENTS_LISTED = 100;
 const EVENT = "/units/:unitId/events/:id";
@@ -20,11 +20,28 @@ const memberOfProject = {
   },
 };
 
-const hasRowIn = (table, userId) =>
-  sql`exists (select from ${sql.table(table)} where event_id = events.id and user_id = ${userId})`;
+const isRegistered = (userId) =>
+  sql`exists (select from registrations where event_id = events.id and user_id = ${userId})`;
 
-const winnerNames = sql`array(select name from registrations join users on users.id = user_id
-  where event_id = events.id and is_winner order by name)`;
+const entryUrl = (userId) =>
+  sql`(select photo_url from contest_entries where event_id = events.id and user_id = ${userId})`;
+
+const winnerShape = z.object({
+  name: shapes.text,
+  points: shapes.count,
+  photoUrl: shapes.text.nullable(),
+  isMe: shapes.flag,
+});
+
+const winners = (ctx, userId) =>
+  registrants(ctx)
+    .select(
+      sql`coalesce(json_agg(json_build_object(
+        'name', name, 'points', coalesce(points, 0), 'photoUrl', photo_url, 'isMe', users.id = ${userId}
+      ) order by points desc nulls last, name), '[]')`.as("list"),
+    )
+    .whereRef("registrations.eventId", "=", "events.id")
+    .where("isWinner", "=", true);
 
 export const routes = [
   {
@@ -35,16 +52,16 @@ export const routes = [
     response: shapes.listOf(
       eventShape.extend({
         isRegistered: shapes.flag,
-        hasEntered: shapes.flag,
-        winnerNames: z.array(shapes.text),
+        entryUrl: shapes.text.nullable(),
+        winners: z.array(winnerShape),
       }),
     ),
     handler: async ({ ctx, booking: { projectId, userId } }) => ({
       items: await events(ctx)
         .select([
-          hasRowIn("registrations", userId).as("isRegistered"),
-          hasRowIn("contestEntries", userId).as("hasEntered"),
-          winnerNames.as("winnerNames"),
+          isRegistered(userId).as("isRegistered"),
+          entryUrl(userId).as("entryUrl"),
+          winners(ctx, userId).as("winners"),
         ])
         .where("projectId", "=", projectId)
         .orderBy("startAt", "desc")

@@ -1,13 +1,19 @@
 import { instantLabel } from "@portal/domain/dates";
 import { fieldProblem, Problem } from "@portal/domain/problems";
 import { attachFiles, deleteFiles } from "#modules/files/service";
-import { announce, notify } from "#modules/notifications/service";
+import { announce, notify, retract } from "#modules/notifications/service";
 import { addPoints } from "#modules/rewards/service";
 import { countOf, insertRow, lockedRow, rowById, updateRow } from "#platform/queries";
 
 const linkTo = (event) => ({ screen: "Event", params: { eventId: event.id } });
 const registrationsOf = (ctx, eventId) =>
   ctx.db.selectFrom("registrations").where("eventId", "=", eventId);
+
+// By project, so that each person's message opens their home in it.
+async function guestsOf(ctx, { id, projectId }) {
+  const guests = await registrationsOf(ctx, id).select("userId").execute();
+  return { projectId, onlyUserIds: guests.map((guest) => guest.userId) };
+}
 
 export async function publishEvent(ctx, input) {
   const event = await insertRow(ctx, "events", input);
@@ -22,13 +28,26 @@ export async function publishEvent(ctx, input) {
 }
 
 export async function editEvent(ctx, { id, projectId }, terms) {
-  await lockedRow(ctx, "events", id);
+  const before = await lockedRow(ctx, "events", id);
   const taken = await countOf(registrationsOf(ctx, id));
   if (terms.capacity !== null && terms.capacity < taken) {
     throw fieldProblem("capacity", `${taken} people have already registered`);
   }
+  const isOpen = new Date(terms.endAt) > ctx.clock.now();
+  if (isOpen && (await countOf(registrationsOf(ctx, id).where("isWinner", "=", true)))) {
+    throw fieldProblem("endAt", "Its winners are named, so it cannot be opened again");
+  }
+  const event = await updateRow(ctx, "events", id, terms);
+  if (isOpen && event.startAt.getTime() !== before.startAt.getTime()) {
+    await notify(ctx, await guestsOf(ctx, event), {
+      category: "events",
+      title: `New time: ${event.title}`,
+      body: instantLabel(event.startAt),
+      link: linkTo(event),
+    });
+  }
   await announce(ctx, { projectId });
-  return updateRow(ctx, "events", id, terms);
+  return event;
 }
 
 /** The event, locked so that the last seat has one winner. */
@@ -48,7 +67,7 @@ export async function register(ctx, eventId, userId) {
   return event;
 }
 
-export async function removeEntries(ctx, conditions) {
+async function removeEntries(ctx, conditions) {
   const entries = ctx.db.deleteFrom("contestEntries").where((row) => row.and(conditions));
   await deleteFiles(
     ctx,
@@ -84,6 +103,14 @@ export async function enterContest(ctx, eventId, userId, photoUrl) {
   await insertRow(ctx, "contestEntries", { eventId, userId, photoUrl, at: ctx.clock.now() });
 }
 
+/** The person stays registered, and may send another photo while the contest is open. */
+export async function takeDownEntry(ctx, registrationId) {
+  const { eventId, userId } = await rowById(ctx, "registrations", registrationId);
+  const { projectId } = await rowById(ctx, "events", eventId);
+  await removeEntries(ctx, { eventId, userId });
+  await announce(ctx, { projectId });
+}
+
 export async function nameWinner(ctx, registrationId, points) {
   const { eventId, userId } = await updateRow(ctx, "registrations", registrationId, {
     isWinner: true,
@@ -99,22 +126,21 @@ export async function nameWinner(ctx, registrationId, points) {
     { projectId: event.projectId },
     { ...results, category: "events", onceKey: `results:${eventId}` },
   );
+  await announce(ctx, { projectId: event.projectId });
 }
 
 /** Deletes an event that has not ended, and tells those who registered. */
 export async function callOffEvent(ctx, eventId) {
-  const { title } = await lockOpenEvent(ctx, eventId);
-  const guests = await registrationsOf(ctx, eventId).select("userId").execute();
+  const event = await lockOpenEvent(ctx, eventId);
+  const project = { projectId: event.projectId };
+  await retract(ctx, project, linkTo(event));
+  await notify(ctx, await guestsOf(ctx, event), {
+    category: "events",
+    title: `Called off: ${event.title}`,
+    body: "We are sorry for the change.",
+    link: { screen: "Events" },
+  });
   await withdraw(ctx, { eventId });
   await ctx.db.deleteFrom("events").where("id", "=", eventId).execute();
-  await notify(
-    ctx,
-    { userIds: guests.map((guest) => guest.userId) },
-    {
-      category: "events",
-      title: `Called off: ${title}`,
-      body: "We are sorry for the change.",
-      link: { screen: "Events" },
-    },
-  );
+  await announce(ctx, project);
 }

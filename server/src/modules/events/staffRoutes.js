@@ -2,11 +2,10 @@ import * as z from "zod";
 import { eventInput, eventTerms, winnerInput } from "@portal/domain/events";
 import { id } from "@portal/domain/fields";
 import { staffWith } from "#modules/access/service";
-import { rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { callOffEvent, editEvent, nameWinner, publishEvent, removeEntries } from "./service.js";
-import { events, eventShape } from "./views.js";
+import { callOffEvent, editEvent, nameWinner, publishEvent, takeDownEntry } from "./service.js";
+import { events, eventShape, registrants } from "./views.js";
 
 const hosts = staffWith("facility", "projects");
 
@@ -26,7 +25,7 @@ export const staffRoutes = [
     shape: eventShape.extend({ projectName: shapes.text }),
     sort: ["startAt", "desc"],
     search: ["title"],
-    filters: { projectId: id },
+    filters: { projectId: id, hasEnded: z.stringbool() },
     create: ({ ctx, body }) => publishEvent(ctx, body),
     update: ({ ctx, body }, event) => editEvent(ctx, event, body),
     remove: ({ ctx }, event) => callOffEvent(ctx, event.id),
@@ -36,22 +35,14 @@ export const staffRoutes = [
     noun: "registration",
     read: hosts,
     select: (ctx) =>
-      ctx.db
-        .selectFrom("registrations")
-        .innerJoin("users", "users.id", "registrations.userId")
-        .leftJoin("contestEntries as entries", (join) =>
-          join
-            .onRef("entries.eventId", "=", "registrations.eventId")
-            .onRef("entries.userId", "=", "users.id"),
-        )
-        .selectAll("registrations")
-        .select(["name", "phone", "photoUrl"]),
+      registrants(ctx).selectAll("registrations").select(["name", "phone", "photoUrl", "points"]),
     shape: z.object({
       id: shapes.id,
       name: shapes.text,
       phone: shapes.text,
       photoUrl: shapes.text.nullable(),
       isWinner: shapes.flag,
+      points: shapes.count.nullable(),
       createdAt: shapes.instant,
     }),
     sort: ["createdAt", "asc"],
@@ -73,9 +64,6 @@ export const staffRoutes = [
     summary: "Remove a contest entry",
     access: hosts,
     response: shapes.done,
-    async handler({ ctx, params }) {
-      const { eventId, userId } = await rowById(ctx, "registrations", params.id);
-      await removeEntries(ctx, { eventId, userId });
-    },
+    handler: ({ ctx, params }) => takeDownEntry(ctx, params.id),
   },
 ];

@@ -24,3 +24,16 @@ export const events = (ctx) =>
       sql`(select count(*) from registrations where event_id = events.id)`.as("registeredCount"),
       sql`end_at <= ${ctx.clock.now()}`.as("hasEnded"),
     ]);
+
+const onSamePerson = (table) => (join) =>
+  join
+    .onRef(`${table}.eventId`, "=", "registrations.eventId")
+    .onRef(`${table}.userId`, "=", "registrations.userId");
+
+/** Registrations, each with its person, contest entry and prize. */
+export const registrants = (ctx) =>
+  ctx.db
+    .selectFrom("registrations")
+    .innerJoin("users", "users.id", "registrations.userId")
+    .leftJoin("contestEntries", onSamePerson("contestEntries"))
+    .leftJoin("rewardEntries", onSamePerson("rewardEntries"));

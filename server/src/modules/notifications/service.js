@@ -1,5 +1,6 @@
 // An audience is `{userIds}`, or `{bookingIds}` or `{projectId}` narrowed by `tower`,
-// `ownersOnly`, `role` and `exceptUserId`. It is resolved from the database each time.
+// `ownersOnly`, `role`, `onlyUserIds` and `exceptUserId`. It is resolved from the database
+// each time.
 import { sql } from "kysely";
 import { wantsPush } from "@portal/domain/notifications";
 import { isAmong } from "#platform/queries";
@@ -20,13 +21,14 @@ function membersIn(ctx, { bookingIds, projectId, tower, ownersOnly, role }) {
 }
 
 function peopleIn(ctx, audience) {
-  const { userIds, exceptUserId } = audience;
+  const { userIds, onlyUserIds, exceptUserId } = audience;
   const people = userIds
     ? ctx.db.selectFrom("users").where(isAmong("users.id", userIds))
     : membersIn(ctx, audience);
   return people
     .select(["users.id as userId", "notifyPrefs"])
     .where("erasedAt", "is", null)
+    .$if(Boolean(onlyUserIds), (query) => query.where(isAmong("users.id", onlyUserIds)))
     .$if(Boolean(exceptUserId), (query) => query.where("users.id", "!=", exceptUserId))
     .execute();
 }

@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 import * as z from "zod";
-import { id } from "@portal/domain/fields";
 import { offerInput } from "@portal/domain/offers";
 import { Problem } from "@portal/domain/problems";
 import { allowIf, staffWith, unitMember } from "#modules/access/service";
 import { rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { publishOffer, setInterest } from "./service.js";
+import { interestRoutes } from "./interestRoutes.js";
+import { deleteOffer, editOffer, publishOffer, setInterest } from "./service.js";
 
 const sales = staffWith("projects");
 
@@ -65,6 +65,7 @@ const routes = [
         .select(isInterested(actor.userId, "offerId", "offers.id"))
         .where("validUntil", ">=", ctx.clock.today())
         .orderBy("validUntil")
+        .orderBy("offers.id")
         .execute(),
       launches: await ctx.db
         .selectFrom("projects")
@@ -98,32 +99,17 @@ const routes = [
     shape: offerShape.extend({ interestCount: shapes.count }),
     sort: ["validUntil", "desc"],
     search: ["title", "projectName"],
+    filters: {
+      hasEnded: {
+        schema: z.stringbool(),
+        where: (has, ctx) => sql`(valid_until < ${ctx.clock.today()}) = ${has}`,
+      },
+    },
     create: ({ ctx, body }) => publishOffer(ctx, body),
-    remove: true,
+    update: ({ ctx, body }, offer) => editOffer(ctx, offer.id, body),
+    remove: ({ ctx }, offer) => deleteOffer(ctx, offer),
   }),
-  ...resourceRoutes({
-    name: "interests",
-    noun: "interest",
-    read: sales,
-    select: (ctx) =>
-      ctx.db
-        .selectFrom("interests")
-        .innerJoin("users", "users.id", "interests.userId")
-        .leftJoin("offers", "offers.id", "interests.offerId")
-        .leftJoin("projects", "projects.id", "interests.projectId")
-        .selectAll("interests")
-        .select(["users.name", "phone", sql`coalesce(offers.title, projects.name)`.as("subject")]),
-    shape: z.object({
-      id: shapes.id,
-      subject: shapes.text,
-      name: shapes.text,
-      phone: shapes.text,
-      createdAt: shapes.instant,
-    }),
-    sort: ["createdAt", "desc"],
-    search: ["subject", "name", "phone"],
-    filters: { offerId: id },
-  }),
+  ...interestRoutes(sales),
 ];
 
 export default {

@@ -1,21 +1,35 @@
-import { notify } from "#modules/notifications/service";
-import { insertRow } from "#platform/queries";
+import { announce, notify, retract } from "#modules/notifications/service";
+import { insertRow, updateRow } from "#platform/queries";
+
+const linkTo = (offer) => ({ screen: "Offers", params: { offerId: offer.id } });
+
+async function allCustomers(ctx) {
+  const customers = await ctx.db.selectFrom("memberships").select("userId").distinct().execute();
+  return { userIds: customers.map((customer) => customer.userId) };
+}
 
 export async function publishOffer(ctx, input) {
   const offer = await insertRow(ctx, "offers", input);
   if (offer.validUntil < ctx.clock.today()) return offer;
-  const customers = await ctx.db.selectFrom("memberships").select("userId").distinct().execute();
-  await notify(
-    ctx,
-    { userIds: customers.map((customer) => customer.userId) },
-    {
-      category: "offers",
-      title: offer.title,
-      body: "A new offer for our customers.",
-      link: { screen: "Offers" },
-    },
-  );
+  await notify(ctx, await allCustomers(ctx), {
+    category: "offers",
+    title: offer.title,
+    body: "A new offer for our customers.",
+    link: linkTo(offer),
+  });
   return offer;
+}
+
+export async function editOffer(ctx, offerId, input) {
+  await announce(ctx, await allCustomers(ctx));
+  return updateRow(ctx, "offers", offerId, input);
+}
+
+export async function deleteOffer(ctx, offer) {
+  const customers = await allCustomers(ctx);
+  await ctx.db.deleteFrom("offers").where("id", "=", offer.id).execute();
+  await retract(ctx, customers, linkTo(offer));
+  await announce(ctx, customers);
 }
 
 /** `subject` is `{offerId}` or `{projectId}`. */

@@ -2,16 +2,17 @@ import * as z from "zod";
 import { choice, id } from "@portal/domain/fields";
 import { REFERRAL_STATUSES, referralInput, referralStatusInput } from "@portal/domain/referrals";
 import { staffWith, unitMember } from "#modules/access/service";
+import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { refer, setReferralStatus } from "./service.js";
+import { eraseReferrals, refer, setReferralStatus } from "./service.js";
 
 const sales = staffWith("projects");
 
 const referralShape = z.object({
   id: shapes.id,
   name: shapes.text,
-  phone: shapes.text,
+  phone: shapes.text.nullable(),
   projectId: shapes.id,
   status: z.enum(REFERRAL_STATUSES),
   createdAt: shapes.instant,
@@ -67,8 +68,8 @@ const routes = [
     select: (ctx) =>
       referrals(ctx)
         .innerJoin("users", "users.id", "referrals.referrerId")
-        .select("users.name as referrerName"),
-    shape: listedShape.extend({ referrerName: shapes.text }),
+        .select(["users.name as referrerName", "users.phone as referrerPhone"]),
+    shape: listedShape.extend({ referrerName: shapes.text, referrerPhone: shapes.text }),
     sort: ["createdAt", "desc"],
     search: ["name", "phone", "referrerName"],
     filters: { projectId: id, status: choice(REFERRAL_STATUSES) },
@@ -80,7 +81,14 @@ const routes = [
 export default {
   routes,
   constraints: { referrals_active_phone: { code: "duplicate_referral", field: "phone" } },
-  erasers: [
-    (ctx, userId) => ctx.db.deleteFrom("referrals").where("referrerId", "=", userId).execute(),
-  ],
+  waitingWork: {
+    referrals: {
+      label: "Referrals to contact",
+      access: sales,
+      resource: "referrals",
+      filter: { status: "submitted" },
+      count: (ctx) => countOf(ctx.db.selectFrom("referrals").where("status", "=", "submitted")),
+    },
+  },
+  erasers: [eraseReferrals],
 };

@@ -1,9 +1,9 @@
 import { DAY } from "@portal/domain/dates";
 import { fieldProblem, Problem } from "@portal/domain/problems";
 import { REFERRAL_POINTS } from "@portal/domain/referrals";
-import { announce } from "#modules/notifications/service";
+import { announce, notify } from "#modules/notifications/service";
 import { addPoints } from "#modules/rewards/service";
-import { insertRow, updateRow } from "#platform/queries";
+import { insertRow, rowById, updateRow } from "#platform/queries";
 import { throttle } from "#platform/throttle";
 
 // Refusals count too, or the form could be used to learn who our customers are.
@@ -11,6 +11,13 @@ const TRIES = {
   limit: 20,
   per: DAY,
   message: "You can send 20 referrals a day. Try again tomorrow",
+};
+
+// A booking is told with its points.
+const NEWS = {
+  contacted: "We have been in touch with your friend.",
+  siteVisit: "Your friend is at the site-visit stage.",
+  rejected: "This referral did not lead to a booking. Thank you for sending it.",
 };
 
 export async function refer(ctx, referrerId, friend) {
@@ -41,6 +48,27 @@ export async function setReferralStatus(ctx, referralId, status) {
       reason: `${referral.name} booked a home`,
     });
   }
-  await announce(ctx, { userIds: [userId] });
+  const referrer = { userIds: [userId] };
+  if (NEWS[status]) {
+    await notify(ctx, referrer, {
+      category: "rewards",
+      title: `Your referral: ${referral.name}`,
+      body: NEWS[status],
+      link: { screen: "Referrals" },
+      onceKey: `referral:${referralId}:${status}`,
+    });
+  }
+  await announce(ctx, referrer);
   return referral;
+}
+
+/** Their own referrals go. One that named them stays without them, as its referrer's points do. */
+export async function eraseReferrals(ctx, userId) {
+  const { phone } = await rowById(ctx, "users", userId);
+  await ctx.db.deleteFrom("referrals").where("referrerId", "=", userId).execute();
+  await ctx.db
+    .updateTable("referrals")
+    .set({ name: "Deleted account", phone: null })
+    .where("phone", "=", phone)
+    .execute();
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import * as z from "zod";
 import { id } from "@portal/domain/fields";
 import { pointsInput } from "@portal/domain/referrals";
@@ -14,6 +15,8 @@ const entryShape = z.object({
   reason: shapes.text,
   at: shapes.instant,
 });
+
+const balance = sql`(select sum(points) from reward_entries own where own.user_id = users.id)`;
 
 const routes = [
   {
@@ -43,10 +46,10 @@ const routes = [
         .selectFrom("rewardEntries")
         .innerJoin("users", "users.id", "rewardEntries.userId")
         .selectAll("rewardEntries")
-        .select("name"),
-    shape: entryShape.extend({ name: shapes.text }),
+        .select(["name", "phone", balance.as("balance")]),
+    shape: entryShape.extend({ name: shapes.text, phone: shapes.text, balance: shapes.count }),
     sort: ["at", "desc"],
-    search: ["name", "reason"],
+    search: ["name", "phone", "reason"],
     filters: { userId: id },
     create: ({ ctx, body }) => addPoints(ctx, body),
     update: false,

@@ -4,6 +4,8 @@ import { pointsLabel } from "@portal/domain/referrals";
 import { notify } from "#modules/notifications/service";
 import { lockedRow } from "#platform/queries";
 
+const LEDGER = { screen: "Referrals", params: { view: "points" } };
+
 export async function balanceOf(ctx, userId) {
   const total = sql`coalesce(sum(points), 0)::bigint`.as("total");
   return (
@@ -18,7 +20,8 @@ export async function balanceOf(ctx, userId) {
 /** `{userId, points, reason, referralId?, eventId?}`. A referral or a win earns once, however often this is called. */
 export async function addPoints(ctx, entry) {
   const { userId, points, reason } = entry;
-  await lockedRow(ctx, "users", userId);
+  const { erasedAt, guardProjectId } = await lockedRow(ctx, "users", userId);
+  if (erasedAt || guardProjectId) throw fieldProblem("userId", "Choose a current customer");
   const balance = await balanceOf(ctx, userId);
   if (balance + points < 0)
     throw fieldProblem("points", `They have only ${pointsLabel(balance)} points`);
@@ -33,7 +36,7 @@ export async function addPoints(ctx, entry) {
   await notify(
     ctx,
     { userIds: [userId] },
-    { category: "rewards", title, body: reason, link: { screen: "Referrals" } },
+    { category: "rewards", title, body: reason, link: LEDGER },
   );
   return added;
 }
