@@ -12,7 +12,7 @@ const exact = (paise) => rupees(paise, { exact: true });
 const letterNumber = (prefix, serial) => `${prefix}/D/${String(serial).padStart(6, "0")}`;
 
 /** Null when there is no photo, or staff have removed it since. */
-async function photoCell(ctx, doc, photo) {
+async function photoCell(ctx, photo) {
   const file =
     photo &&
     (await ctx.db
@@ -21,13 +21,7 @@ async function photoCell(ctx, doc, photo) {
       .where("id", "=", photo.fileId)
       .executeTakeFirst());
   if (!file) return null;
-  const bytes = await buffer(await ctx.store.stream(file.thumbnailKey));
-  function draw(x, y, width) {
-    doc.save().roundedRect(x, y, width, PHOTO_HEIGHT, 6).clip();
-    doc.image(bytes, x, y, { cover: [width, PHOTO_HEIGHT], align: "center", valign: "center" });
-    doc.restore();
-  }
-  return { share: 1, height: PHOTO_HEIGHT, draw };
+  return { photo: await buffer(await ctx.store.stream(file.thumbnailKey)), height: PHOTO_HEIGHT };
 }
 
 function headline({ dueDate, figures: { balance, arrears } }) {
@@ -106,7 +100,7 @@ export async function drawDemandLetter(ctx, { id }) {
       "This letter is not a tax invoice. It was issued electronically and needs no signature.",
     createdAt: issuedAt,
   });
-  const photo = await photoCell(ctx, paper.doc, contents.photo);
+  const photo = await photoCell(ctx, contents.photo);
 
   paper.letterhead({
     name: developer.name,

@@ -1,4 +1,3 @@
-import QRCode from "qrcode";
 import { ToWords } from "to-words/en-IN";
 import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { colours } from "@portal/domain/look";
@@ -36,19 +35,6 @@ export function amountInWords(amount) {
   const paise = amount % 100;
   const whole = `Rupees ${words.convert((amount - paise) / 100)}`;
   return `${whole}${paise > 0 ? ` and ${words.convert(paise)} Paise` : ""} Only`;
-}
-
-function qrCell(doc, url) {
-  const { modules } = QRCode.create(url);
-  const dot = QR_SIZE / modules.size;
-  function draw(x, y) {
-    modules.data.forEach((isDark, at) => {
-      if (isDark)
-        doc.rect(x + (at % modules.size) * dot, y + Math.floor(at / modules.size) * dot, dot, dot);
-    });
-    doc.fill(colours.ink).link(x, y, QR_SIZE, QR_SIZE, url);
-  }
-  return { share: 1, height: QR_SIZE, draw };
 }
 
 function taxRows({ gstRate, base, cgst, sgst }) {
@@ -120,7 +106,7 @@ export async function drawReceipt(ctx, { id }) {
     [developer.signatory, MUTED],
   ];
   paper.columns([
-    qrCell(paper.doc, checkUrlOf(ctx, receipt)),
+    { qrCode: checkUrlOf(ctx, receipt), height: QR_SIZE },
     { share: 2, lines: check },
     { share: 2.6, align: "right", lines: isEarlier ? [] : issuer },
   ]);

@@ -10,19 +10,34 @@ const RUNS = new RegExp(
   "gu",
 );
 const WEIGHTS = { regular: "400Regular", bold: "600SemiBold" };
+const WORDS_REMEMBERED = 2000;
 
 const resolve = createRequire(import.meta.url).resolve;
 const parsed = new Map();
+
+/** Shaping words is half the cost of a page, and pdfkit remembers them for one document only. */
+function rememberingWords(font) {
+  const shape = font.layout.bind(font);
+  const runs = new Map();
+  font.layout = (word, features) => {
+    if (features) return shape(word, features);
+    if (runs.size >= WORDS_REMEMBERED) runs.clear();
+    if (!runs.has(word)) runs.set(word, shape(word));
+    // pdfkit scales the positions in place, so it gets a copy.
+    const run = runs.get(word);
+    const positions = run.positions.map((position) => ({ ...position }));
+    return Object.assign(Object.create(Object.getPrototypeOf(run)), run, { positions });
+  };
+  return font;
+}
 
 /** A parsed font, read once: parsing costs several times more than drawing a page. */
 export function fontFor(script, weight) {
   const family = `noto-sans${script && `-${script.toLowerCase()}`}`;
   const name = `NotoSans${script}_${WEIGHTS[weight]}`;
   if (!parsed.has(name)) {
-    parsed.set(
-      name,
-      openSync(resolve(`@expo-google-fonts/${family}/${WEIGHTS[weight]}/${name}.ttf`)),
-    );
+    const path = resolve(`@expo-google-fonts/${family}/${WEIGHTS[weight]}/${name}.ttf`);
+    parsed.set(name, rememberingWords(openSync(path)));
   }
   return { name, font: parsed.get(name) };
 }

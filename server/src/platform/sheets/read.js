@@ -1,37 +1,33 @@
 // Files are read in a worker thread, one at a time, so that no file can stall or crash the server.
 import { setImmediate } from "node:timers/promises";
-import { Worker } from "node:worker_threads";
 import { SECOND } from "@portal/domain/dates";
 import { SHEET_LIMITS } from "@portal/domain/imports";
 import { Problem } from "@portal/domain/problems";
 import { megabytes } from "@portal/domain/uploads";
+import { createThread, TooHeavy } from "../thread.js";
 
-const WORKER = new URL("./worker.js", import.meta.url);
 const ALLOWANCE = { heapMegabytes: 1024, milliseconds: 60 * SECOND };
 const MOST_WAITING = 8;
 
-let queue = Promise.resolve();
+const runInThread = createThread(new URL("./worker.js", import.meta.url));
 let waiting = 0;
-
-const tooHeavy = () =>
-  new Problem("too_large", "This file is too heavy to read. Save it as CSV, or split it");
 
 export function refuseIfTooLarge(size) {
   if (size <= SHEET_LIMITS.bytes) return;
   throw new Problem("too_large", `This file is over ${megabytes(SHEET_LIMITS.bytes)}`);
 }
 
-function runWorker(workerData, { heapMegabytes, milliseconds }) {
+async function readInThread(task, { heapMegabytes, milliseconds }) {
   const resourceLimits = { maxOldGenerationSizeMb: heapMegabytes };
-  const worker = new Worker(WORKER, { workerData, resourceLimits, execArgv: [] });
-  let timer;
-  return new Promise((resolve, reject) => {
-    timer = setTimeout(() => reject(tooHeavy()), milliseconds);
-    worker.once("message", resolve);
-    worker.once("error", (error) =>
-      reject(error.code === "ERR_WORKER_OUT_OF_MEMORY" ? tooHeavy() : error),
-    );
-  }).finally(() => (clearTimeout(timer), worker.terminate()));
+  waiting += 1;
+  try {
+    return await runInThread(task, { milliseconds, resourceLimits });
+  } catch (error) {
+    if (!(error instanceof TooHeavy)) throw error;
+    throw new Problem("too_large", "This file is too heavy to read. Save it as CSV, or split it");
+  } finally {
+    waiting -= 1;
+  }
 }
 
 /**
@@ -45,12 +41,7 @@ export async function readSheet(bytes, { kindUrl, choices = {}, today, allowance
     throw new Problem("too_many", "Other files are being read. Try again in a minute");
   }
   const task = { bytes, kindUrl: String(kindUrl), choices, today };
-  waiting += 1;
-  const turn = queue.then(() => runWorker(task, { ...ALLOWANCE, ...allowance }));
-  queue = turn.catch(() => {}).then(() => void (waiting -= 1));
-
-  const { refusal, batches, ...reading } = await turn;
-  if (refusal) throw new Problem(refusal.code, refusal.message);
+  const { batches, ...reading } = await readInThread(task, { ...ALLOWANCE, ...allowance });
   const records = [];
   for (const batch of batches) {
     records.push(...JSON.parse(batch));

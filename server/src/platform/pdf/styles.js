@@ -1,0 +1,3 @@
+import { colours } from "@portal/domain/look";
+
+export const MUTED = { size: 9, colour: colours["muted-on-fill"] };

@@ -1,0 +1,78 @@
+// Heavy work runs in a worker thread, so that it can neither stall nor crash the server.
+import { parentPort, Worker } from "node:worker_threads";
+import { Problem } from "@portal/domain/problems";
+
+/** A task outran its time or its memory. */
+export class TooHeavy extends Error {}
+
+function answerOf(worker, task, milliseconds) {
+  let timer, onAnswer, onError;
+  return new Promise((resolve, reject) => {
+    onAnswer = resolve;
+    onError = (error) =>
+      reject(error.code === "ERR_WORKER_OUT_OF_MEMORY" ? new TooHeavy("Out of memory") : error);
+    timer = setTimeout(() => reject(new TooHeavy("Out of time")), milliseconds);
+    worker.on("message", onAnswer).on("error", onError).postMessage(task);
+  }).finally(() => {
+    clearTimeout(timer);
+    worker.off("message", onAnswer).off("error", onError);
+  });
+}
+
+/**
+ * Gives `run(task, {milliseconds, resourceLimits})`, which hands tasks one at a time to the module at
+ * `url`. The thread starts when it is needed, and gives its memory back after `idleFor` milliseconds.
+ */
+export function createThread(url, { idleFor = 0 } = {}) {
+  let queue = Promise.resolve();
+  let worker, idleTimer;
+
+  function stop() {
+    worker?.terminate();
+    worker = null;
+  }
+
+  function start(resourceLimits) {
+    const started = new Worker(url, { resourceLimits, execArgv: [] });
+    return started.on("error", () => started === worker && stop());
+  }
+
+  async function perform(task, { milliseconds, resourceLimits }) {
+    clearTimeout(idleTimer);
+    worker ??= start(resourceLimits);
+    const { result, refusal } = await answerOf(worker, task, milliseconds).catch((error) => {
+      stop();
+      throw error;
+    });
+    // An idle thread must not keep the process alive.
+    worker.unref();
+    if (idleFor > 0) idleTimer = setTimeout(stop, idleFor).unref();
+    else stop();
+    if (refusal) throw new Problem(refusal.code, refusal.message);
+    return result;
+  }
+
+  return function run(task, allowance) {
+    const turn = queue.then(() => perform(task, allowance));
+    queue = turn.then(
+      () => {},
+      () => {},
+    );
+    return turn;
+  };
+}
+
+/** The thread's side. A Problem goes back as a refusal, and any other error ends the thread. */
+export function answerTasks(perform) {
+  parentPort.on("message", async (task) => {
+    try {
+      parentPort.postMessage({ result: await perform(task) });
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      parentPort.postMessage({ refusal: error.toJSON() });
+    }
+  });
+}
+
+/** Bytes cross between threads as a plain Uint8Array. */
+export const asBuffer = (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
