@@ -82,10 +82,9 @@ const routes = [
     status: 201,
     response: z.object({ id: shapes.id, receiptNumber: shapes.text, fileUrl: shapes.text }),
     async handler({ ctx, body }) {
-      const { id } = await recordByStaff(ctx, body);
-      const receipt = await firstOrNotFound(
-        ctx.db.selectFrom("receipts").select(["number", "fileId"]).where("paymentId", "=", id),
-      );
+      const { id, receipt: issued } = await recordByStaff(ctx, body);
+      const earlier = ctx.db.selectFrom("receipts").selectAll().where("paymentId", "=", id);
+      const receipt = issued ?? (await firstOrNotFound(earlier));
       return { id, receiptNumber: receipt.number, fileUrl: fileUrlOf(receipt.fileId) };
     },
   },

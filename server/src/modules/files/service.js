@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import contentDisposition from "content-disposition";
 import { sql } from "kysely";
@@ -5,7 +6,8 @@ import { DAY } from "@portal/domain/dates";
 import { fileIdOf, fileUrlOf } from "@portal/domain/fields";
 import { Problem } from "@portal/domain/problems";
 import { megabytes, safeFileName, UPLOAD_LIMITS } from "@portal/domain/uploads";
-import { insertRow, insertRows, isAmong, rowById } from "#platform/queries";
+import { loadRows } from "#platform/bulk";
+import { insertRow, isAmong, rowById } from "#platform/queries";
 import { inspect, PDF } from "./intake.js";
 
 export { allowReading } from "./audience.js";
@@ -88,21 +90,40 @@ export async function attachFiles(ctx, actor, fileUrls, scope, { kept = [], phot
   await shareFiles(ctx, fileUrls, scope);
 }
 
+const promisedRow = (ctx, { id = randomUUID(), name, ...promise }) => ({
+  ...promise,
+  id,
+  name: fileName(name, PDF),
+  mime: PDF,
+  createdAt: ctx.clock.now(),
+});
+
+export const queueDrawing = (ctx, fileIds) =>
+  ctx.jobs.enqueue(
+    ctx,
+    "drawFile",
+    fileIds.map((id) => ({ id })),
+  );
+
 /**
  * Records PDFs that a job draws later, or their first reader does. Each is `{name, recipe, ...scope}`,
  * and `recipe.maker` names one of the modules' `fileMakers`. Returns their ids.
  */
 export async function promisePdfs(ctx, promises, { drawNow = true } = {}) {
-  const rows = promises.map(({ name, recipe, ...scope }) => ({
-    ...scope,
-    name: fileName(name, PDF),
-    mime: PDF,
-    recipe: JSON.stringify(recipe),
-    createdAt: ctx.clock.now(),
-  }));
-  const files = await insertRows(ctx, "files", rows);
-  if (drawNow) await ctx.jobs.enqueue(ctx, "drawFile", files);
-  return files.map((file) => file.id);
+  const rows = promises.map((promise) => promisedRow(ctx, promise));
+  await loadRows(ctx, "files", rows);
+  const ids = rows.map((row) => row.id);
+  if (drawNow) await queueDrawing(ctx, ids);
+  return ids;
+}
+
+/** One promise, with its `id`, as a query to run within another. Run again, it only renames the PDF. */
+export function promiseQuery(ctx, promise) {
+  const row = promisedRow(ctx, promise);
+  return ctx.db
+    .insertInto("files")
+    .values(row)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ name: row.name }));
 }
 
 /** The file with its bytes in the store. The first drawing to finish stands for ever. */

@@ -3,10 +3,9 @@
 import { sql } from "kysely";
 import { rebalance } from "@portal/domain/allocation";
 import { financialYear } from "@portal/domain/dates";
-import { rupees, sumOf } from "@portal/domain/money";
+import { rupees } from "@portal/domain/money";
 import { Problem } from "@portal/domain/problems";
-import { loadRows } from "#platform/bulk";
-import { groupBy, isAmong } from "#platform/queries";
+import { isAmong } from "#platform/queries";
 
 export { outstandingSql } from "./dueSql.js";
 
@@ -28,41 +27,37 @@ export const standingPayments = (ctx, kind) =>
 
 /** Each booking's records of one kind, in the form that the domain's `rebalance` takes. */
 export async function loadAccounts(ctx, bookingIds, kind) {
-  const byBooking = async (query, table) =>
-    groupBy(await query.where(isAmong(`${table}.bookingId`, bookingIds)).execute(), "bookingId");
-  const ofKind = (table) => ctx.db.selectFrom(table).selectAll().where("kind", "=", kind);
-  const dues = await byBooking(ofKind("dues").orderBy("seq"), "dues");
-  const refunds = await byBooking(ofKind("refunds"), "refunds");
-  const payments = await byBooking(
-    standingPayments(ctx, kind)
-      .select(["id", "bookingId", "amount", "targetId", "receivedOn"])
-      .orderBy("settledAt")
-      .orderBy("receivedOn")
-      .orderBy("id"),
-    "payments",
-  );
-  const allocations = await byBooking(
-    ctx.db
-      .selectFrom("allocations")
-      .innerJoin("dues", "dues.id", "allocations.dueId")
-      .selectAll("allocations")
-      .where("dues.kind", "=", kind)
-      .orderBy("allocations.id"),
-    "allocations",
-  );
-  return bookingIds.map((bookingId) => ({
-    bookingId,
-    dues: dues.get(bookingId) ?? [],
-    payments: payments.get(bookingId) ?? [],
-    allocations: allocations.get(bookingId) ?? [],
-    refunded: sumOf(refunds.get(bookingId) ?? []),
-    today: ctx.clock.today(),
-  }));
+  const { rows } = await sql`
+    select given.id as booking_id,
+      (select coalesce(json_agg(json_build_object('id', id, 'label', label, 'amount', amount,
+          'dueDate', due_date, 'lateFee', late_fee, 'paidAmount', paid_amount,
+          'paidOnTime', paid_on_time, 'milestoneId', milestone_id) order by seq), '[]')
+        from dues where booking_id = given.id and kind = ${kind}) as dues,
+      (select coalesce(json_agg(json_build_object('id', id, 'amount', amount, 'targetId', target_id,
+          'receivedOn', received_on) order by settled_at, received_on, id), '[]')
+        from payments where booking_id = given.id and target_type = ${kind}
+          and status = 'succeeded' and reversed_at is null) as payments,
+      (select coalesce(json_agg(json_build_object('paymentId', payment_id, 'dueId', due_id,
+          'amount', allocations.amount) order by allocations.id), '[]')
+        from allocations join dues on dues.id = due_id
+        where allocations.booking_id = given.id and dues.booking_id = given.id
+          and kind = ${kind}) as allocations,
+      (select coalesce(sum(amount), 0)::bigint
+        from refunds where booking_id = given.id and kind = ${kind}) as refunded
+    from unnest(${bookingIds}::uuid[]) with ordinality as given (id, place)
+    order by place`.execute(ctx.db);
+  const today = ctx.clock.today();
+  return rows.map((account) => ({ ...account, today }));
 }
 
-function savePaidFigures(ctx, dues) {
+function saveChanges(ctx, allocations, dues) {
   const column = (name) => dues.map((due) => due[name]);
   return sql`
+    with appended as (
+      insert into allocations (booking_id, payment_id, due_id, amount, at)
+      select given.*, ${ctx.clock.now()}::timestamptz
+      from json_to_recordset(${JSON.stringify(allocations)}::text::json)
+        as given ("bookingId" uuid, "paymentId" uuid, "dueId" uuid, amount bigint))
     update dues set paid_amount = figures.paid, paid_on_time = figures.on_time
     from unnest(${column("id")}::uuid[], ${column("paidAmount")}::bigint[], ${column("paidOnTime")}::bigint[])
       as figures (id, paid, on_time)
@@ -83,14 +78,13 @@ export async function rebalanceAccounts(ctx, bookingIds, kind) {
       throw new Problem("wrong_state", `Refunds would exceed the money received by ${excess}`);
     }
     const { bookingId, dues: before } = account;
-    rows.push(...result.changes.map((change) => ({ ...change, bookingId, at: ctx.clock.now() })));
+    rows.push(...result.changes.map((change) => ({ ...change, bookingId })));
     const hasChanged = ({ paidAmount, paidOnTime }, at) =>
       paidAmount !== before[at].paidAmount || paidOnTime !== before[at].paidOnTime;
     changedDues.push(...result.dues.filter(hasChanged));
     return result;
   });
-  await loadRows(ctx, "allocations", rows);
-  if (changedDues.length > 0) await savePaidFigures(ctx, changedDues);
+  if (rows.length + changedDues.length > 0) await saveChanges(ctx, rows, changedDues);
   return results;
 }
 

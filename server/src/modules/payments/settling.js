@@ -1,5 +1,7 @@
 // Every change of a payment's state. Each runs inside the caller's transaction.
+import { sql } from "kysely";
 import { rupees, sumOf } from "@portal/domain/money";
+import { Problem } from "@portal/domain/problems";
 import { allowIf } from "#modules/access/service";
 import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
 import { announce, notify, payersOf } from "#modules/notifications/service";
@@ -9,13 +11,14 @@ import { newReference } from "./reference.js";
 
 /** The payment as it is once its booking is locked. */
 export async function lockPayment(ctx, paymentId) {
-  await ctx.db
-    .selectFrom("bookings")
-    .select("id")
-    .where("id", "=", ctx.db.selectFrom("payments").select("bookingId").where("id", "=", paymentId))
-    .forNoKeyUpdate()
-    .execute();
-  return rowById(ctx, "payments", paymentId);
+  // The payment is locked too, which makes PostgreSQL read it again if it had to wait.
+  const { rows } = await sql`
+    select * from payments where id = ${paymentId} and booking_id = (
+      select id from bookings where id = (select booking_id from payments where id = ${paymentId})
+      for no key update)
+    for no key update`.execute(ctx.db);
+  if (rows.length === 0) throw new Problem("not_found");
+  return rows[0];
 }
 
 /** What a payment paid for, from the result of a rebalance. */
@@ -47,7 +50,8 @@ async function credit(ctx, payment) {
 
 /**
  * Marks money as arrived, even after a failure or a withdrawal. Settling twice changes nothing.
- * `facts` are `{method, receivedOn}` and any of `amount`, `bankReference`, `providerRef`, `payerName`.
+ * `facts` are `{method, receivedOn}` and any of `amount`, `bankReference`, `providerRef`, `payerName`
+ * and the columns of its checkout.
  */
 export const settlePayment = async (ctx, paymentId, facts) =>
   settleLocked(ctx, await lockPayment(ctx, paymentId), facts);

@@ -4,11 +4,11 @@ import { gstSplit } from "@portal/domain/money";
 import { receiptNumber } from "@portal/domain/receipts";
 import { bookingParticulars, describedBookings } from "#modules/bookings/service";
 import { developerOf } from "#modules/developer/service";
-import { promisePdfs } from "#modules/files/service";
+import { promisePdfs, promiseQuery, queueDrawing } from "#modules/files/service";
 import { nextSerial } from "#modules/ledger/service";
 import { loadRows } from "#platform/bulk";
 import { originOf } from "#platform/origin";
-import { insertRow, isAmong } from "#platform/queries";
+import { isAmong } from "#platform/queries";
 import { randomToken } from "#platform/tokens";
 
 export { receiptRows } from "./listing.js";
@@ -58,29 +58,32 @@ function drafted(subject, { number, serial, issuedAt }) {
   };
 }
 
-// An imported receipt may hold a number of this very series, which then carries on after it.
-async function nextNumber(ctx, { projectId, receiptPrefix }, day) {
-  for (;;) {
-    const { year, serial } = await nextSerial(ctx, projectId, "receipt", day);
-    const number = receiptNumber(receiptPrefix, year, serial);
-    const holder = await ctx.db
-      .selectFrom("receipts")
-      .select("id")
-      .where((row) => row.and({ projectId, number }))
-      .executeTakeFirst();
-    if (!holder) return { number, serial };
-  }
-}
-
 /** Numbers the receipt of a payment that has just succeeded. `lines` are `{dueId, label, amount}`. */
 export async function issueReceipt(ctx, payment, lines) {
   const booking = await bookingParticulars(ctx, payment.bookingId);
-  const developer = await developerOf(ctx);
-  const issuedAt = ctx.clock.now();
-  const numbering = await nextNumber(ctx, booking, dayInIndia(issuedAt));
-  const { row, pdf } = drafted({ payment, booking, developer, lines }, { ...numbering, issuedAt });
-  const [fileId] = await promisePdfs(ctx, [pdf]);
-  return insertRow(ctx, "receipts", { ...row, fileId });
+  const subject = { payment, booking, developer: await developerOf(ctx), lines };
+  const [fileId, issuedAt] = [randomUUID(), ctx.clock.now()];
+  await queueDrawing(ctx, [fileId]);
+  // The project's other payments wait from the counter to the commit, so one statement does the rest.
+  for (;;) {
+    const { year, serial } = await nextSerial(
+      ctx,
+      booking.projectId,
+      "receipt",
+      dayInIndia(issuedAt),
+    );
+    const number = receiptNumber(booking.receiptPrefix, year, serial);
+    const { row, pdf } = drafted(subject, { number, serial, issuedAt });
+    const isIssued = await ctx.db
+      .with("promised", () => promiseQuery(ctx, { ...pdf, id: fileId }))
+      .insertInto("receipts")
+      .values({ ...row, fileId })
+      // An imported receipt may hold a number of this very series, which then carries on after it.
+      .onConflict((conflict) => conflict.constraint("receipts_number_unique").doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (isIssued) return { ...row, fileId };
+  }
 }
 
 /** Files receipts issued before the portal, each `{payment, number, lines}`. None is drawn yet. */
