@@ -3,6 +3,7 @@ import { choice, text } from "./fields.js";
 
 export const VEHICLE_TYPES = ["car", "twoWheeler"];
 export const VEHICLES_PER_UNIT = 4;
+export const PLATE_MATCHES = 30;
 
 export const plainPlate = (typed) => typed.toUpperCase().replace(/[\s.-]/g, "");
 

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { DAY, instantInIndia, MINUTE } from "./dates.js";
 import { day, fileUrl, id, instant, optional, personName, phone, text } from "./fields.js";
+import { unitLabel } from "./homes.js";
 
 export const VISITOR_STATUSES = [
   "waiting",
@@ -10,6 +11,7 @@ export const VISITOR_STATUSES = [
   "checkedIn",
   "checkedOut",
 ];
+export const GATE_VIEWS = ["atGate", "inside", "lastDay"];
 export const DECISION_TIME = 10 * MINUTE;
 const LONGEST_WINDOW = 7 * DAY;
 
@@ -17,9 +19,30 @@ const LONGEST_WINDOW = 7 * DAY;
 export const visitorStatus = ({ status, expiresAt }, now) =>
   expiresAt && expiresAt <= now ? "expired" : status;
 
+const PASS_STATES = { approved: "expected", denied: "cancelled" };
+
+/** The status as people read it: an unused pass is `expected`, and a withdrawn one `cancelled`. */
+export const visitorState = ({ status, windowStart }) =>
+  (windowStart && PASS_STATES[status]) ?? status;
+
+const plainUnit = (typed) => typed.toUpperCase().replace(/[\s/.-]/g, "");
+
+/** The units whose label holds what a guard typed. A whole label or number comes first. */
+export function unitsMatching(units, typed) {
+  const wanted = plainUnit(typed);
+  const labelOf = (unit) => plainUnit(unitLabel(unit));
+  const isExact = (unit) => [labelOf(unit), plainUnit(unit.number)].includes(wanted);
+  return units
+    .filter((unit) => labelOf(unit).includes(wanted))
+    .sort((a, b) => isExact(b) - isExact(a));
+}
+
 export const visitorDetails = z.object({ name: personName, phone, purpose: text(80) });
 
 export const gateEntryInput = visitorDetails.extend({ unitId: id, photoUrl: optional(fileUrl) });
+
+/** The entry as the app holds it, with its photo still on the phone. */
+export const gateEntryForm = visitorDetails.extend({ unitId: id, photos: z.array(z.string()) });
 
 export const passInput = visitorDetails.extend({ windowStart: instant, windowEnd: instant }).refine(
   ({ windowStart, windowEnd }) => {

@@ -39,6 +39,72 @@ test("an approved visitor is checked in and out, and a second decision is refuse
   assert.equal((await home.guard.post(`/visitors/${visitor.id}/check-out`)).status, "checkedOut");
 });
 
+test("the guard who asked is told the answer, unless they have since moved to another gate", async () => {
+  const home = await livedIn();
+  const colleague = await make.guard(home.project);
+  const titles = async (guard) =>
+    (await guard.get("/notifications")).items.map(({ title }) => title);
+  const [first, second] = [await home.enter(), await home.enter()];
+  await decision(home.owner, first, "deny");
+  await updateRow(ctx, "users", home.guard.id, { guardProjectId: (await make.project()).id });
+  await decision(home.owner, second, "approve");
+  assert.deepEqual(await titles(home.guard), [`A-${home.unit.number} denied Mohan Das`]);
+  assert.deepEqual(await titles(colleague), []);
+});
+
+test("the gate's lists part the waiting from those inside, and their pages miss nobody", async () => {
+  const home = await livedIn();
+  const names = async (query) => {
+    const { items, nextCursor } = await home.guard.get(`/gate/visitors?limit=1&${query}`);
+    const rest = nextCursor ? await names(`${query.split("&")[0]}&cursor=${nextCursor}`) : [];
+    return [...items.map(({ name }) => name), ...rest];
+  };
+  await redeem(home.guard, (await home.invite()).passCode);
+  clock.advance(25 * HOUR);
+  await decision(home.owner, await home.enter({ name: "Early" }), "deny");
+  clock.advance(HOUR);
+  await home.enter({ name: "Late" });
+  assert.deepEqual(await names("view=atGate"), ["Late"]);
+  assert.deepEqual(await names("view=inside"), [GUEST.name]);
+  assert.deepEqual(await names("view=lastDay"), ["Late", "Early"]);
+});
+
+test("an unused pass stays on a home's first page, however many visitors came since", async () => {
+  const home = await livedIn();
+  const pass = await home.invite(HOUR);
+  clock.advance(MINUTE);
+  for (const word of ["approve", "deny"]) await decision(home.owner, await home.enter(), word);
+  const first = await home.owner.get(`${home.path}/visitors?limit=1`);
+  const second = await home.owner.get(`${home.path}/visitors?limit=1&cursor=${first.nextCursor}`);
+  const ids = [...first.items, ...second.items].map(({ id }) => id);
+  assert.deepEqual([ids[0], ids.length, new Set(ids).size], [pass.id, 3, 3]);
+});
+
+test("a notice is read only in its project, and deleting it takes its notifications", async () => {
+  const [home, elsewhere] = [await livedIn(), await livedIn()];
+  const staff = portal.staff("facility");
+  const post = (title) =>
+    staff.post("/staff/notices", {
+      projectId: home.project.id,
+      category: "notice",
+      title,
+      body: "Text",
+    });
+  const [kept, mistaken] = [await post("Kept"), await post("Mistaken")];
+  const read = async ({ owner, path }, { id }) =>
+    (await owner.send("GET", `${path}/notices/${id}`)).status;
+  await staff.send("DELETE", `/staff/notices/${mistaken.id}`);
+  assert.deepEqual(
+    [await read(home, kept), await read(elsewhere, kept), await read(home, mistaken)],
+    [200, 403, 404],
+  );
+  const { items } = await home.owner.get("/notifications");
+  assert.deepEqual(
+    items.map(({ link }) => link),
+    [{ unitId: home.unit.id, screen: "Notices", params: { noticeId: kept.id } }],
+  );
+});
+
 test("an unanswered entry expires after ten minutes, and a late tap says so", async () => {
   const home = await livedIn();
   const visitor = await home.enter();

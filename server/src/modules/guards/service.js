@@ -1,10 +1,17 @@
-import { announce } from "#modules/notifications/service";
+import { announce, notify } from "#modules/notifications/service";
 
-export async function announceToGuards(ctx, projectId) {
+async function activeGuards(ctx, conditions) {
   const guards = await ctx.db
     .selectFrom("users")
     .select("id")
-    .where((user) => user.and({ guardProjectId: projectId, disabledAt: null }))
+    .where((user) => user.and({ ...conditions, disabledAt: null }))
     .execute();
-  await announce(ctx, { userIds: guards.map((guard) => guard.id) });
+  return { userIds: guards.map((guard) => guard.id) };
 }
+
+export const announceToGuards = async (ctx, projectId) =>
+  announce(ctx, await activeGuards(ctx, { guardProjectId: projectId }));
+
+/** A guard who has since been moved or switched off hears nothing. */
+export const notifyGuard = async (ctx, { guardId, projectId }, message) =>
+  notify(ctx, await activeGuards(ctx, { id: guardId, guardProjectId: projectId }), message);

@@ -3,12 +3,11 @@ import * as z from "zod";
 import { choice, id } from "@portal/domain/fields";
 import { NOTICE_CATEGORIES, noticeInput, noticeTerms } from "@portal/domain/notices";
 import { allowIf, isResident, staffWith, unitResident } from "#modules/access/service";
-import { announce } from "#modules/notifications/service";
 import { newestFirst, pageQuery } from "#platform/paging";
-import { rowById } from "#platform/queries";
+import { firstOrNotFound } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { postNotice, residentsOf } from "./service.js";
+import { editNotice, postNotice, removeNotice } from "./service.js";
 
 const facility = staffWith("facility", "projects");
 
@@ -20,6 +19,8 @@ const noticeShape = z.object({
   body: shapes.text,
   postedAt: shapes.instant,
 });
+
+const ownNoticeShape = noticeShape.extend({ isRead: shapes.flag });
 
 const isRead = ({ userId }) =>
   sql`exists (select from notice_reads where user_id = ${userId} and notice_id = notices.id)`;
@@ -36,6 +37,18 @@ async function feedOf(ctx, booking, { category, ...page }) {
   return { ...others, items: [...pinned, ...others.items] };
 }
 
+async function noticeFor(ctx, booking, noticeId) {
+  const notice = await firstOrNotFound(
+    ctx.db
+      .selectFrom("notices")
+      .selectAll()
+      .select(isRead(booking).as("isRead"))
+      .where("id", "=", noticeId),
+  );
+  allowIf(notice.projectId === booking.projectId);
+  return notice;
+}
+
 const routes = [
   {
     method: "GET",
@@ -43,8 +56,16 @@ const routes = [
     summary: "List a unit's notices, alerts first",
     access: unitResident,
     query: pageQuery.extend({ category: choice(NOTICE_CATEGORIES).optional() }),
-    response: shapes.listOf(noticeShape.extend({ isRead: shapes.flag })),
+    response: shapes.listOf(ownNoticeShape),
     handler: ({ ctx, booking, query }) => feedOf(ctx, booking, query),
+  },
+  {
+    method: "GET",
+    url: "/units/:unitId/notices/:id",
+    summary: "Read a notice",
+    access: unitResident,
+    response: ownNoticeShape,
+    handler: ({ ctx, booking, params }) => noticeFor(ctx, booking, params.id),
   },
   {
     method: "POST",
@@ -53,7 +74,7 @@ const routes = [
     access: unitResident,
     response: shapes.done,
     async handler({ ctx, booking, params }) {
-      allowIf((await rowById(ctx, "notices", params.id)).projectId === booking.projectId);
+      await noticeFor(ctx, booking, params.id);
       await ctx.db
         .insertInto("noticeReads")
         .values({ userId: booking.userId, noticeId: params.id })
@@ -83,9 +104,8 @@ const routes = [
     search: ["title", "body"],
     filters: { projectId: id, category: choice(NOTICE_CATEGORIES) },
     create: ({ ctx, body }) => postNotice(ctx, body),
-    remove: true,
-    afterWrite: ({ ctx, request }, notice) =>
-      request.method !== "POST" && announce(ctx, residentsOf(notice)),
+    update: ({ ctx, body }, notice) => editNotice(ctx, notice, body),
+    remove: ({ ctx }, notice) => removeNotice(ctx, notice),
   }),
 ];
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { id, text } from "@portal/domain/fields";
-import { plainPlate, VEHICLE_TYPES, vehicleInput } from "@portal/domain/vehicles";
+import { plainPlate, PLATE_MATCHES, VEHICLE_TYPES, vehicleInput } from "@portal/domain/vehicles";
 import {
   guard,
   isResident,
@@ -95,7 +95,7 @@ const routes = [
         .where("endedAt", "is", null)
         .where("plate", "like", containing(plainPlate(query.plate)))
         .orderBy("plate")
-        .limit(30)
+        .limit(PLATE_MATCHES)
         .execute(),
     }),
   },
@@ -105,8 +105,11 @@ const routes = [
     table: "vehicles",
     read: facility,
     write: facility,
-    select: vehicles,
-    shape: locatedShape.extend({ endedAt: shapes.instant.nullable() }),
+    select: (ctx) =>
+      vehicles(ctx)
+        .innerJoin("projects", "projects.id", "vehicles.projectId")
+        .select("projects.name as projectName"),
+    shape: locatedShape.extend({ projectName: shapes.text, endedAt: shapes.instant.nullable() }),
     sort: ["plate", "asc"],
     search: ["plate", "unitLabel", "make"],
     filters: { projectId: id, bookingId: id },

@@ -2,9 +2,10 @@ import { Problem } from "@portal/domain/problems";
 import { DECISION_TIME, visitorStatus } from "@portal/domain/visitors";
 import { allowIf } from "#modules/access/service";
 import { attachFiles } from "#modules/files/service";
-import { announceToGuards } from "#modules/guards/service";
+import { announceToGuards, notifyGuard } from "#modules/guards/service";
 import { announce, notify } from "#modules/notifications/service";
 import { insertRow, rowById } from "#platform/queries";
+import { shown } from "./views.js";
 
 export const occupiedBookings = (ctx, projectId) =>
   ctx.db
@@ -23,8 +24,27 @@ export const tellResidents = (ctx, visitor, title, body) =>
   notify(
     ctx,
     { bookingIds: [visitor.bookingId] },
-    { category: "visitors", title, body, link: { screen: "Visitors" } },
+    {
+      category: "visitors",
+      title,
+      body,
+      link: { screen: "Visitors", params: { visitorId: visitor.id } },
+    },
   );
+
+async function tellGuard(ctx, visitor) {
+  const { name, status, unitLabel, createdBy, projectId } = await shown(ctx, visitor);
+  await notifyGuard(
+    ctx,
+    { guardId: createdBy, projectId },
+    {
+      category: "visitors",
+      title: `${unitLabel} ${status} ${name}`,
+      body: status === "approved" ? "Check them in and let them through." : "Do not let them in.",
+      link: { screen: "Gate", params: { view: "atGate" } },
+    },
+  );
+}
 
 export async function enterAtGate(ctx, guard, { unitId, ...details }) {
   const projectId = guard.guardProjectId;
@@ -77,7 +97,10 @@ export async function decide(ctx, id, userId, decision) {
     decidedAt: ctx.clock.now(),
   };
   const visitor = await changeIf(ctx, { id, status: "waiting" }, verdict);
-  if (visitor) return announced(ctx, visitor);
+  if (visitor) {
+    await tellGuard(ctx, visitor);
+    return announced(ctx, visitor);
+  }
   const isExpired =
     visitorStatus(await rowById(ctx, "visitors", id), ctx.clock.now()) === "expired";
   throw isExpired

@@ -1,15 +1,17 @@
 import { sql } from "kysely";
 import * as z from "zod";
-import { DAY } from "@portal/domain/dates";
-import { gateEntryInput, passCodeInput } from "@portal/domain/visitors";
+import { DAY, MINUTE } from "@portal/domain/dates";
+import { choice } from "@portal/domain/fields";
+import { GATE_VIEWS, gateEntryInput, passCodeInput } from "@portal/domain/visitors";
 import { allowIf, guard } from "#modules/access/service";
+import { newestFirst, pageQuery } from "#platform/paging";
 import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { checkIn, checkOut, enterAtGate, occupiedBookings } from "./entries.js";
 import { redeemPass } from "./passes.js";
 import { present, shown, visitors, visitorShape } from "./views.js";
 
-const LOG_LENGTH = 300;
+const AT_GATE_FOR = 30 * MINUTE;
 const seenAt = sql`coalesce(checked_in_at, visitors.created_at)`;
 
 const guardOfVisitor = {
@@ -23,17 +25,23 @@ const guardOfVisitor = {
   },
 };
 
+const VIEWS = {
+  // A refused or expired entry stays a while, so that the guard sees what became of it.
+  atGate: (rows, clock) =>
+    rows.where(seenAt, ">", clock.after(-AT_GATE_FOR)).where("checkedInAt", "is", null),
+  inside: (rows) => rows.where("status", "=", "checkedIn"),
+  lastDay: (rows, clock) => rows.where(seenAt, ">", clock.after(-DAY)),
+};
+
 // The gate learns of a guest with a pass only when they show its code.
-const gateLog = (ctx, projectId) =>
-  visitors(ctx)
+function gateLog(ctx, projectId, { view, ...page }) {
+  const seen = visitors(ctx)
+    .select(seenAt.as("seenAt"))
     .where("visitors.projectId", "=", projectId)
-    .where((row) =>
-      row.or([row(seenAt, ">", ctx.clock.after(-DAY)), row("status", "=", "checkedIn")]),
-    )
-    .where((row) => row.or([row("passCode", "is", null), row("checkedInAt", "is not", null)]))
-    .orderBy(seenAt, "desc")
-    .limit(LOG_LENGTH)
-    .execute();
+    .where((row) => row.or([row("passCode", "is", null), row("checkedInAt", "is not", null)]));
+  const log = ctx.db.selectFrom(VIEWS[view](seen, ctx.clock).as("log")).selectAll();
+  return newestFirst(log, "log.seenAt", page);
+}
 
 const step = (path, summary, move) => ({
   method: "POST",
@@ -64,12 +72,14 @@ export const gateRoutes = [
   {
     method: "GET",
     url: "/gate/visitors",
-    summary: "List the last day's visitors, and everyone still inside",
+    summary: "List who is at the gate, who is inside, or the last day's visitors",
     access: guard,
+    query: pageQuery.extend({ view: choice(GATE_VIEWS).default("lastDay") }),
     response: shapes.listOf(visitorShape),
-    handler: async ({ ctx, user }) => ({
-      items: (await gateLog(ctx, user.guardProjectId)).map((row) => present(row, ctx)),
-    }),
+    async handler({ ctx, user, query }) {
+      const page = await gateLog(ctx, user.guardProjectId, query);
+      return { ...page, items: page.items.map((row) => present(row, ctx)) };
+    },
   },
   {
     method: "POST",

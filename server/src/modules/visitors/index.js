@@ -3,6 +3,7 @@ import { choice, id } from "@portal/domain/fields";
 import { VISITOR_STATUSES } from "@portal/domain/visitors";
 import { staffWith } from "#modules/access/service";
 import { resourceRoutes } from "#platform/resource";
+import * as shapes from "#platform/shapes";
 import { eraseInvitations, expireVisitors } from "./entries.js";
 import { gateRoutes } from "./gateRoutes.js";
 import { homeCards, residentRoutes } from "./residentRoutes.js";
@@ -12,8 +13,11 @@ const staffRoutes = resourceRoutes({
   name: "visitors",
   noun: "visitor",
   read: staffWith("facility"),
-  select: visitors,
-  shape: visitorShape,
+  select: (ctx) =>
+    visitors(ctx)
+      .innerJoin("projects", "projects.id", "visitors.projectId")
+      .select("projects.name as projectName"),
+  shape: visitorShape.extend({ projectName: shapes.text }),
   present,
   sort: ["createdAt", "desc"],
   search: ["name", "phone", "unitLabel"],

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import * as z from "zod";
 import { choice } from "@portal/domain/fields";
 import { passInput } from "@portal/domain/visitors";
@@ -17,19 +18,31 @@ import {
 
 const host = memberOfRecord("visitors", isResident);
 
+/** Whoever is waiting or expected leads the first page, however old their pass is. */
+async function visitorsOf(ctx, { bookingId }, query) {
+  const own = visitors(ctx).where("bookingId", "=", bookingId);
+  const open = query.cursor
+    ? []
+    : await own
+        .where("expiresAt", "is not", null)
+        .orderBy(sql`window_start nulls first`)
+        .orderBy("visitors.createdAt")
+        .execute();
+  const past = await newestFirst(own.where("expiresAt", "is", null), "visitors.createdAt", query);
+  // Someone decided between the two reads is in both.
+  const latest = new Map([...open, ...past.items].map((row) => [row.id, row]));
+  return { ...past, items: [...latest.values()].map((row) => present(row, ctx)) };
+}
+
 export const residentRoutes = [
   {
     method: "GET",
     url: "/units/:unitId/visitors",
-    summary: "List a unit's visitors",
+    summary: "List a unit's visitors, those waiting or expected first",
     access: unitResident,
     query: pageQuery,
     response: shapes.listOf(ownVisitorShape),
-    async handler({ ctx, booking, query }) {
-      const own = visitors(ctx).where("bookingId", "=", booking.bookingId);
-      const page = await newestFirst(own, "visitors.createdAt", query);
-      return { ...page, items: page.items.map((row) => present(row, ctx)) };
-    },
+    handler: ({ ctx, booking, query }) => visitorsOf(ctx, booking, query),
   },
   {
     method: "GET",

@@ -1,0 +1,54 @@
+import { gateEntryForm } from "@portal/domain/visitors";
+import { useTranslation } from "react-i18next";
+import Loaded from "../../components/Loaded";
+import PhotoField from "../../components/PhotoField";
+import Screen from "../../components/Screen";
+import Scroller from "../../components/Scroller";
+import useAccount from "../../hooks/useAccount";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import useServerData from "../../hooks/useServerData";
+import useWrite from "../../hooks/useWrite";
+import { openScreen } from "../../navigation/openScreen";
+import { http } from "../../services/http";
+import { uploadPhotos } from "../../services/photoPicking";
+import VisitorFields, { NO_VISITOR } from "../visitors/VisitorFields";
+import GateButton from "./GateButton";
+import UnitField from "./UnitField";
+
+const BLANK = { unitId: "", ...NO_VISITOR, photos: [] };
+
+async function sendEntry({ photos, ...entry }) {
+  const [photoUrl] = await uploadPhotos(photos);
+  return http.post("/visitors", { ...entry, photoUrl });
+}
+
+const NewVisitorScreen = () => {
+  const { t } = useTranslation(undefined, { keyPrefix: "gate" });
+  const { guardProject } = useAccount().user;
+  // A long list that seldom changes: fetched when the form opens, and not at every live event.
+  const units = useServerData("/gate/units", { meta: { isConstant: true } });
+  const form = useSchemaForm(gateEntryForm, BLANK, { draftKey: `visitor,${guardProject.id}` });
+  const send = useWrite(sendEntry, {
+    form,
+    onDone: () => (form.discardDraft(), openScreen("Gate", { view: "atGate" })),
+  });
+  const footer = units.data && (
+    <GateButton label={t("ask")} onPress={form.handleSubmit(send.run)} {...send.button} />
+  );
+
+  return (
+    <Screen title={t("newVisitor")} footer={footer}>
+      <Loaded query={units}>
+        {({ items }) => (
+          <Scroller className="gap-5">
+            <UnitField form={form} units={items} />
+            <VisitorFields form={form} />
+            <PhotoField form={form} name="photos" label={t("photo")} limit={1} />
+          </Scroller>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default NewVisitorScreen;
