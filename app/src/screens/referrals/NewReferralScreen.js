@@ -1,0 +1,85 @@
+import { referralInput } from "@portal/domain/referrals";
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import ChoiceField from "../../components/ChoiceField";
+import Loaded from "../../components/Loaded";
+import Screen from "../../components/Screen";
+import Scroller from "../../components/Scroller";
+import TextField from "../../components/TextField";
+import useAccount from "../../hooks/useAccount";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import useServerData from "../../hooks/useServerData";
+import useWrite from "../../hooks/useWrite";
+import { http } from "../../services/http";
+import { showConfirmation } from "../../services/toasts";
+
+const BLANK = { name: "", phone: "", projectId: null };
+
+const NewReferralScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { unit } = useAccount();
+  const path = `${unit.path}/referrals`;
+  const query = useServerData(path);
+  const form = useSchemaForm(referralInput, BLANK, { draftKey: `referral,${unit.bookingId}` });
+  const send = useWrite((friend) => http.post(path, friend), {
+    form,
+    onDone() {
+      form.discardDraft();
+      showConfirmation(t("referrals.sent"));
+      if (navigation.isFocused()) navigation.popTo("Referrals", { view: "referrals" });
+    },
+  });
+
+  const footer = query.data && (
+    <>
+      {send.button.isDisabled && (
+        <AppText tone="neutral" className="text-center">
+          {t("referrals.draftKept")}
+        </AppText>
+      )}
+      <Button
+        label={t("referrals.submit")}
+        onPress={form.handleSubmit(send.run)}
+        {...send.button}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t("referrals.refer")} footer={footer}>
+      <Loaded query={query}>
+        {({ projects }) => (
+          <Scroller className="gap-5">
+            <TextField
+              form={form}
+              name="name"
+              label={t("referrals.name")}
+              autoCapitalize="words"
+              autoComplete="off"
+              submitBehavior="submit"
+              returnKeyType="next"
+              onSubmitEditing={() => form.setFocus("phone")}
+            />
+            <TextField
+              form={form}
+              name="phone"
+              label={t("referrals.phone")}
+              hint={t("referrals.phoneHint")}
+              inputMode="tel"
+              autoComplete="off"
+            />
+            <ChoiceField
+              form={form}
+              name="projectId"
+              label={t("referrals.project")}
+              options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+          </Scroller>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default NewReferralScreen;
