@@ -66,6 +66,7 @@ export async function openPortal(config, { extraModules, clock = createClock() }
     store,
     jobs,
     db: database.db,
+    quickDb: database.quickDb,
     tokens: createTokens({ secret, clock }),
     live: createLive(url && config.mode === "live" && { url, pool: database.pool, log }),
   });

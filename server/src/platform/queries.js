@@ -1,12 +1,20 @@
 import { sql } from "kysely";
 import { Problem } from "@portal/domain/problems";
+import { compiledOnce } from "./compiledOnce.js";
 
 /** The first row of `query`, or a 404. */
 export const firstOrNotFound = (query) =>
   query.executeTakeFirstOrThrow(() => new Problem("not_found"));
 
-export const rowById = (ctx, table, id) =>
-  firstOrNotFound(ctx.db.selectFrom(table).selectAll().where("id", "=", id));
+const rowsById = compiledOnce((ctx, { id }, table) =>
+  ctx.db.selectFrom(table).selectAll().where("id", "=", id),
+);
+
+export async function rowById(ctx, table, id) {
+  const [row] = await rowsById(ctx, { id }, table);
+  if (!row) throw new Problem("not_found");
+  return row;
+}
 
 /** The row, locked until the transaction ends. */
 export const lockedRow = (ctx, table, id) =>

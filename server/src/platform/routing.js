@@ -62,7 +62,8 @@ function schemaOf(route) {
  *   rawBody      true to get the body as text, for checking a signature
  *   status, options   the success status; further Fastify route options
  *
- * A staff member's write is audited in the same transaction.
+ * A staff member's write is audited in the same transaction. A phone's read gets `quickDb` as its
+ * `ctx.db`, so its queries must be short.
  */
 export function addRoute(app, root, route) {
   const { method, url, summary, access, response, handler, status = 200 } = route;
@@ -70,6 +71,7 @@ export function addRoute(app, root, route) {
     throw new Error(`${method} ${url} must declare its access, response and summary`);
   }
   const isWrite = method !== "GET";
+  const quick = { ...root, db: root.quickDb };
 
   async function run(ctx, request, reply) {
     const { actor, params, query, body } = request;
@@ -105,7 +107,7 @@ export function addRoute(app, root, route) {
       }
       const result = await (isWrite && route.transaction !== false
         ? root.transact((ctx) => run(ctx, request, reply))
-        : run(root, request, reply));
+        : run(!isWrite && request.actor?.userId ? quick : root, request, reply));
       if (!request.answersWithPage) return result;
       if (result.redirect) return reply.redirect(result.redirect, 303);
       return reply.headers(pageHeaders).send(String(result));

@@ -1,5 +1,6 @@
 // Who may call a route, for people who sign in by phone. Each rule asks the database every time.
 import { Problem } from "@portal/domain/problems";
+import { compiledOnce } from "#platform/compiledOnce";
 import { rowById } from "#platform/queries";
 
 function actorOfToken(ctx, token) {
@@ -11,13 +12,16 @@ function actorOfToken(ctx, token) {
 export const identifyUser = (ctx, request) =>
   actorOfToken(ctx, request.headers.authorization?.replace(/^Bearer /i, ""));
 
-export async function userOf(ctx, { sessionId }) {
-  const user = await ctx.db
+const sessionUsers = compiledOnce((ctx, { sessionId }) =>
+  ctx.db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .selectAll("users")
-    .where("sessions.id", "=", sessionId)
-    .executeTakeFirst();
+    .where("sessions.id", "=", sessionId),
+);
+
+export async function userOf(ctx, actor) {
+  const [user] = await sessionUsers(ctx, actor);
   if (!user) throw new Problem("signed_out");
   return user;
 }
@@ -38,9 +42,8 @@ export const isResident = (booking) => booking.role === "resident";
 /** Only owners deal with the purchase. Anyone who lives there deals with maintenance. */
 export const mayHandle = (booking, kind) => kind === "bill" || isOwner(booking);
 
-/** The caller's row of `memberships` whose `column` is `value`, or a 403. */
-export async function membershipOf(ctx, { sessionId }, column, value) {
-  const booking = await ctx.db
+const sessionMemberships = compiledOnce((ctx, { sessionId, value }, column) =>
+  ctx.db
     .selectFrom("sessions")
     .leftJoin("memberships", (join) =>
       join
@@ -48,8 +51,12 @@ export async function membershipOf(ctx, { sessionId }, column, value) {
         .on(`memberships.${column}`, "=", value),
     )
     .selectAll("memberships")
-    .where("sessions.id", "=", sessionId)
-    .executeTakeFirst();
+    .where("sessions.id", "=", sessionId),
+);
+
+/** The caller's row of `memberships` whose `column` is `value`, or a 403. */
+export async function membershipOf(ctx, { sessionId }, column, value) {
+  const [booking] = await sessionMemberships(ctx, { sessionId, value }, column);
   if (!booking) throw new Problem("signed_out");
   allowIf(booking.bookingId);
   return booking;

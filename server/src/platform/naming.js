@@ -1,0 +1,39 @@
+// Names are camelCase in JavaScript and snake_case in the database. Kysely's own plugin for this
+// copies every query's whole tree, which costs more than the rest of compiling it.
+import { PostgresDialect, PostgresQueryCompiler } from "kysely";
+
+function remembering(convert) {
+  const known = new Map();
+  return (name) => known.get(name) ?? known.set(name, convert(name)).get(name);
+}
+
+export const snakeCase = remembering((name) => name.replace(/\B[A-Z]/g, "_$&").toLowerCase());
+
+const camelCase = remembering((name) => name.replace(/_(.)/g, (_, first) => first.toUpperCase()));
+
+class SnakeCaseCompiler extends PostgresQueryCompiler {
+  sanitizeIdentifier(name) {
+    return super.sanitizeIdentifier(snakeCase(name));
+  }
+}
+
+export class SnakeCaseDialect extends PostgresDialect {
+  createQueryCompiler() {
+    return new SnakeCaseCompiler();
+  }
+}
+
+/** A Kysely plugin that renames columns. Keys inside JSON values stay as they are. */
+export const camelCaseRows = {
+  transformQuery: ({ node }) => node,
+  transformResult({ result }) {
+    const columns = Object.keys(result.rows[0] ?? {});
+    const names = columns.map(camelCase);
+    const rows = result.rows.map((row) => {
+      const renamed = {};
+      for (let at = 0; at < names.length; at += 1) renamed[names[at]] = row[columns[at]];
+      return renamed;
+    });
+    return { ...result, rows };
+  },
+};
