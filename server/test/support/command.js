@@ -32,5 +32,10 @@ export async function startCommand(name, settings, options) {
     });
     exited.then(() => reject(new Error(`${name} stopped:\n${output()}`)));
   });
-  return { url, output, pid: child.pid, stop: (signal = "SIGTERM") => (child.kill(signal), exited) };
+  return {
+    url,
+    output,
+    pid: child.pid,
+    stop: (signal = "SIGTERM") => (child.kill(signal), exited),
+  };
 }
