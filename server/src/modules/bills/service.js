@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 import { billLabel } from "@portal/domain/bills";
 import { rupees } from "@portal/domain/money";
 import { fieldProblem, Problem } from "@portal/domain/problems";
-import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
+import { lockBookings, rebalanceAccounts, spendCredit } from "#modules/ledger/service";
 import { announce } from "#modules/notifications/service";
 import { loadRows } from "#platform/bulk";
 import { isAmong, rowById, updateRow } from "#platform/queries";
 
-async function changeBills(ctx, bookingIds, change) {
+async function changeBills(ctx, bookingIds, change, settle = rebalanceAccounts) {
   await lockBookings(ctx, bookingIds);
   const result = await change();
-  await rebalanceAccounts(ctx, bookingIds, "bill");
+  await settle(ctx, bookingIds, "bill");
   await announce(ctx, { bookingIds });
   return result;
 }
@@ -39,7 +39,7 @@ export async function notYetBilled(ctx, bills) {
  */
 export function addBills(ctx, bills) {
   const bookingIds = [...new Set(bills.map((bill) => bill.bookingId))];
-  return changeBills(ctx, bookingIds, async () => {
+  async function add() {
     const rows = (await notYetBilled(ctx, bills)).map((bill) => ({
       id: randomUUID(),
       bookingId: bill.bookingId,
@@ -53,7 +53,8 @@ export function addBills(ctx, bills) {
     }));
     await loadRows(ctx, "dues", rows);
     return rows;
-  });
+  }
+  return changeBills(ctx, bookingIds, add, spendCredit);
 }
 
 export const correctBill = (ctx, { id, bookingId }, terms) =>

@@ -6,7 +6,9 @@ import { financialYear } from "@portal/domain/dates";
 import { rupees } from "@portal/domain/money";
 import { Problem } from "@portal/domain/problems";
 import { isAmong } from "#platform/queries";
+import { loadAccounts, standingPayments } from "./accounts.js";
 
+export { loadAccounts, standingPayments };
 export { outstandingSql } from "./dueSql.js";
 
 export const lockBookings = (ctx, bookingIds) =>
@@ -17,38 +19,6 @@ export const lockBookings = (ctx, bookingIds) =>
     .orderBy("id")
     .forNoKeyUpdate()
     .execute();
-
-export const standingPayments = (ctx, kind) =>
-  ctx.db
-    .selectFrom("payments")
-    .where("payments.targetType", "=", kind)
-    .where("payments.status", "=", "succeeded")
-    .where("payments.reversedAt", "is", null);
-
-/** Each booking's records of one kind, in the form that the domain's `rebalance` takes. */
-export async function loadAccounts(ctx, bookingIds, kind) {
-  const { rows } = await sql`
-    select given.id as booking_id,
-      (select coalesce(json_agg(json_build_object('id', id, 'label', label, 'amount', amount,
-          'dueDate', due_date, 'lateFee', late_fee, 'paidAmount', paid_amount,
-          'paidOnTime', paid_on_time, 'milestoneId', milestone_id) order by seq), '[]')
-        from dues where booking_id = given.id and kind = ${kind}) as dues,
-      (select coalesce(json_agg(json_build_object('id', id, 'amount', amount, 'targetId', target_id,
-          'receivedOn', received_on) order by settled_at, received_on, id), '[]')
-        from payments where booking_id = given.id and target_type = ${kind}
-          and status = 'succeeded' and reversed_at is null) as payments,
-      (select coalesce(json_agg(json_build_object('paymentId', payment_id, 'dueId', due_id,
-          'amount', allocations.amount) order by allocations.id), '[]')
-        from allocations join dues on dues.id = due_id
-        where allocations.booking_id = given.id and dues.booking_id = given.id
-          and kind = ${kind}) as allocations,
-      (select coalesce(sum(amount), 0)::bigint
-        from refunds where booking_id = given.id and kind = ${kind}) as refunded
-    from unnest(${bookingIds}::uuid[]) with ordinality as given (id, place)
-    order by place`.execute(ctx.db);
-  const today = ctx.clock.today();
-  return rows.map((account) => ({ ...account, today }));
-}
 
 function saveChanges(ctx, allocations, dues) {
   const column = (name) => dues.map((due) => due[name]);
@@ -99,6 +69,21 @@ export const creditSql = (bookingId, kind) => sql`(
 export async function creditOf(ctx, bookingId, kind) {
   const query = ctx.db.selectNoFrom(creditSql(bookingId, kind).as("credit"));
   return (await query.executeTakeFirst()).credit;
+}
+
+/** After dues are only added, just the accounts with money that no due has taken can change. */
+export async function spendCredit(ctx, bookingIds, kind) {
+  const { rows } = await sql`
+    select booking_id from (
+      select booking_id, amount from ${standingPayments(ctx, kind).selectAll()} standing
+      union all select booking_id, -paid_amount from dues where kind = ${kind} and paid_amount > 0
+    ) money where ${isAmong("bookingId", bookingIds)}
+    group by booking_id having sum(amount) > 0`.execute(ctx.db);
+  await rebalanceAccounts(
+    ctx,
+    rows.map((row) => row.bookingId),
+    kind,
+  );
 }
 
 /** The next number of a project's series. Its row stays locked, so a rollback leaves no gap. */
