@@ -1,6 +1,6 @@
 // PDFs have no font fallback, so text is cut into runs by script and each run gets its own font.
 import { createRequire } from "node:module";
-import { openSync } from "fontkit";
+import { openFont } from "./shaping.js";
 
 const SCRIPTS = "Devanagari Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam".split(
   " ",
@@ -10,26 +10,9 @@ const RUNS = new RegExp(
   "gu",
 );
 const WEIGHTS = { regular: "400Regular", bold: "600SemiBold" };
-const WORDS_REMEMBERED = 2000;
 
 const resolve = createRequire(import.meta.url).resolve;
 const parsed = new Map();
-
-/** Shaping words is half the cost of a page, and pdfkit remembers them for one document only. */
-function rememberingWords(font) {
-  const shape = font.layout.bind(font);
-  const runs = new Map();
-  font.layout = (word, features) => {
-    if (features) return shape(word, features);
-    if (runs.size >= WORDS_REMEMBERED) runs.clear();
-    if (!runs.has(word)) runs.set(word, shape(word));
-    // pdfkit scales the positions in place, so it gets a copy.
-    const run = runs.get(word);
-    const positions = run.positions.map((position) => ({ ...position }));
-    return Object.assign(Object.create(Object.getPrototypeOf(run)), run, { positions });
-  };
-  return font;
-}
 
 /** A parsed font, read once: parsing costs several times more than drawing a page. */
 export function fontFor(script, weight) {
@@ -37,7 +20,7 @@ export function fontFor(script, weight) {
   const name = `NotoSans${script}_${WEIGHTS[weight]}`;
   if (!parsed.has(name)) {
     const path = resolve(`@expo-google-fonts/${family}/${WEIGHTS[weight]}/${name}.ttf`);
-    parsed.set(name, rememberingWords(openSync(path)));
+    parsed.set(name, openFont(path));
   }
   return { name, font: parsed.get(name) };
 }
