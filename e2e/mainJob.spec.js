@@ -1,9 +1,10 @@
 import { samplePhoto } from "#test/samples";
+import { openMenu } from "./support/console.js";
 import { fillForm, openTab, shown, signInByCode, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 
 async function create(staff, menu, values) {
-  await tap(staff, menu, "menuitem");
+  await openMenu(staff, /Milestones|Progress/.test(menu) ? "Construction" : "Homes", menu);
   // Until then, the Create link on screen belongs to the list before.
   await expect(staff.getByRole("heading", { name: menu, exact: true })).toBeVisible();
   await tap(staff, "Create", "link");

@@ -1,6 +1,7 @@
 import { TOTP } from "otpauth";
 import { createOrRecoverAdmin } from "#modules/staff/service";
 import { startLivePortal } from "#test/livePortal";
+import { openMenu } from "./support/console.js";
 import { fillForm, LAPTOP, openConsole, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 
@@ -42,10 +43,10 @@ test("the first admin of a live portal signs in, sees what is left, and adds a c
     await tap(page, "I have passed it on");
     await expect(page.getByRole("row", { name: /<b>Farhan<\/b>.*Invited/ })).toBeVisible();
 
-    await tap(page, "Audit log", "menuitem");
-    await page.getByText("Create staff account").click();
-    await expect(page.locator("pre")).toContainText("farhan@test.example");
-    await expect(page.locator("pre")).not.toContainText(PASSWORD);
+    await openMenu(page, "Settings", "Audit log");
+    await page.getByRole("row", { name: /Create staff account <b>Farhan/ }).click();
+    await expect(page.locator("dl")).toContainText("farhan@test.example");
+    await expect(page.locator("dl")).not.toContainText(PASSWORD);
   } finally {
     await portal.close();
   }

@@ -1,5 +1,5 @@
 import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle } from "@mui/material";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Form, RecordContextProvider, useNotify, useRecordContext, useRefresh } from "react-admin";
 import { useFormState } from "react-hook-form";
 import { callApi } from "../api.js";
@@ -8,6 +8,12 @@ import { useCanCall } from "./hooks.js";
 
 // A dialog's clicks bubble through React to the table row that holds its button.
 const keepFromRow = (event) => event.stopPropagation();
+
+// The title, any refusal and the buttons stay in view while the inputs scroll.
+const PINNED = {
+  "& form": { display: "flex", flexDirection: "column", minHeight: 0 },
+  "& .MuiDialogContent-root > p:not([class])": { mt: 0, color: "text.secondary", fontSize: 14 },
+};
 
 function Submit({ children, color }) {
   const { isSubmitting } = useFormState();
@@ -21,6 +27,51 @@ function Submit({ children, color }) {
     >
       {children}
     </Button>
+  );
+}
+
+function ActionDialog({ title, submitLabel, color, width, onSend, onClose, children, ...form }) {
+  const [refusal, setRefusal] = useState(null);
+  const hasTyped = useRef(false);
+
+  function closeOnEscape(event, reason) {
+    if (reason !== "escapeKeyDown") return;
+    if (!hasTyped.current || confirm("Close without saving what you typed?")) onClose();
+  }
+
+  const submit = (values) =>
+    onSend(values).catch((error) => {
+      setRefusal(error.message);
+      return error.body?.fields;
+    });
+
+  return (
+    <Dialog
+      open
+      fullWidth
+      maxWidth={width}
+      onClose={closeOnEscape}
+      onInput={() => (hasTyped.current = true)}
+      sx={PINNED}
+    >
+      <RecordContextProvider value={undefined}>
+        <Form onSubmit={submit} {...form}>
+          <DialogTitle>{title}</DialogTitle>
+          <DialogContent sx={{ py: 0 }}>{children}</DialogContent>
+          {refusal && (
+            <Alert severity="error" sx={{ mx: 3, mt: 1, flexShrink: 0 }}>
+              {refusal}
+            </Alert>
+          )}
+          <DialogActions sx={{ px: 3, py: 2 }}>
+            <Button color="inherit" onClick={onClose}>
+              Close
+            </Button>
+            <Submit color={color === "error" ? color : undefined}>{submitLabel}</Submit>
+          </DialogActions>
+        </Form>
+      </RecordContextProvider>
+    </Dialog>
   );
 }
 
@@ -45,26 +96,16 @@ export function ActionButton({
   const record = useRecordContext();
   const [notify, refresh, canCall] = [useNotify(), useRefresh(), useCanCall()];
   const [isOpen, setIsOpen] = useState(false);
-  const [refusal, setRefusal] = useState(null);
-  const close = () => (setIsOpen(false), setRefusal(null));
   if (!canCall(route)) return null;
 
-  async function submit(values) {
+  async function send(values) {
     const [method, path] = route.split(" ");
-    try {
-      const answer = await callApi(
-        method,
-        path.replace(":id", record?.id),
-        method === "DELETE" ? undefined : values,
-      );
-      notify(typeof done === "function" ? done(answer) : done, { type: "success" });
-      close();
-      refresh();
-      return void onDone?.(answer);
-    } catch (error) {
-      setRefusal(error.message);
-      return error.body?.fields;
-    }
+    const body = method === "DELETE" ? undefined : values;
+    const answer = await callApi(method, path.replace(":id", record?.id), body);
+    notify(typeof done === "function" ? done(answer) : done, { type: "success" });
+    setIsOpen(false);
+    refresh();
+    onDone?.(answer);
   }
 
   return (
@@ -73,28 +114,16 @@ export function ActionButton({
         {label}
       </Button>
       {isOpen && (
-        <Dialog
-          open
-          fullWidth
-          maxWidth={width}
-          onClose={(event, reason) => reason === "escapeKeyDown" && close()}
+        <ActionDialog
+          {...{ title, submitLabel, width }}
+          color={button.color}
+          resolver={checkedBy(schema)}
+          defaultValues={defaults}
+          onSend={send}
+          onClose={() => setIsOpen(false)}
         >
-          <RecordContextProvider value={undefined}>
-            <Form resolver={checkedBy(schema)} defaultValues={defaults} onSubmit={submit}>
-              <DialogTitle>{title}</DialogTitle>
-              <DialogContent sx={{ py: 0 }}>
-                {children}
-                {refusal && <Alert severity="error">{refusal}</Alert>}
-              </DialogContent>
-              <DialogActions sx={{ p: 3 }}>
-                <Button color="inherit" onClick={close}>
-                  Close
-                </Button>
-                <Submit color={button.color}>{submitLabel}</Submit>
-              </DialogActions>
-            </Form>
-          </RecordContextProvider>
-        </Dialog>
+          {children}
+        </ActionDialog>
       )}
     </span>
   );

@@ -12,6 +12,10 @@ export const inWords = (name) =>
     .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
     .replace(/^./, (first) => first.toUpperCase());
 
+/** `labelsOf(["upi"], METHOD_LABELS)` → `{upi: "UPI"}` */
+export const labelsOf = (names, labels) =>
+  Object.fromEntries(names.map((name) => [name, labels[name]]));
+
 export const StatusChip = ({ status, label = inWords(status), tone = toneOf(status) }) => (
   <Chip
     size="small"

@@ -1,6 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Create, DeleteButton, Edit, SaveButton, SimpleForm, Toolbar } from "react-admin";
+import {
+  Create,
+  DeleteButton,
+  Edit,
+  SaveButton,
+  SimpleForm,
+  Toolbar,
+  useEditContext,
+} from "react-admin";
 import { useWatch } from "react-hook-form";
+import { FAILS_IN_PLACE, Loaded } from "./Loaded.jsx";
 
 export const checkedBy = (schema) => schema && zodResolver(schema, undefined, { raw: true });
 
@@ -14,11 +23,23 @@ const Buttons = ({ isEdit }) => (
   </Toolbar>
 );
 
+function EditedRecord({ children }) {
+  const { record, error, refetch } = useEditContext();
+  return <Loaded query={{ data: record, error, refetch }}>{() => children}</Loaded>;
+}
+
 /**
  * The `create` and `edit` pages of a plain record. `Inputs` is told `isEdit`.
  * The default mode would report success before the server had agreed.
  */
-export function formPages({ schema, editSchema = schema, Inputs, defaults, redirect = "list" }) {
+export function formPages({
+  schema,
+  editSchema = schema,
+  Inputs,
+  defaults,
+  redirect = "list",
+  maxWidth = 680,
+}) {
   const form = (isEdit) => (
     <SimpleForm
       resolver={checkedBy(isEdit ? editSchema : schema)}
@@ -29,13 +50,10 @@ export function formPages({ schema, editSchema = schema, Inputs, defaults, redir
       <Inputs isEdit={isEdit} />
     </SimpleForm>
   );
-  const page = { redirect, mutationMode: "pessimistic", sx: { maxWidth: 680 } };
+  const page = { redirect, mutationMode: "pessimistic", sx: { maxWidth } };
+  const editor = () => <EditedRecord>{form(true)}</EditedRecord>;
   return {
     create: <Create {...page}>{form(false)}</Create>,
-    edit: (
-      <Edit {...page} actions={false}>
-        {form(true)}
-      </Edit>
-    ),
+    edit: <Edit {...page} actions={false} queryOptions={FAILS_IN_PLACE} render={editor} />,
   };
 }

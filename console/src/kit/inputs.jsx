@@ -1,5 +1,5 @@
 import { InputAdornment, TextField } from "@mui/material";
-import { dayInIndia, instantInIndia, timeInIndia } from "@portal/domain/dates";
+import { dayInIndia, dayLabel, instantInIndia, timeInIndia } from "@portal/domain/dates";
 import { groupedRupees, parseRupees } from "@portal/domain/money";
 import { useState } from "react";
 import {
@@ -9,14 +9,17 @@ import {
   SelectInput,
   TextInput,
   useInput,
+  useWrappedSource,
 } from "react-admin";
+import { useWatch } from "react-hook-form";
 import { inWords } from "./fields.jsx";
 
-/** Typed in rupees, and held in paise. Text that is not an amount is held as it is, and so refused. */
-export function RupeeInput({ source, label, helperText, ...rest }) {
+/** Typed as a decimal, and held in hundredths. Other text is held as it is, and so refused. */
+function HundredthsInput({ source, label, helperText, format, adornment, ...rest }) {
   const { id, field, fieldState } = useInput({ source });
   const [typed, setTyped] = useState(null);
-  const shown = typeof field.value === "number" ? groupedRupees(field.value) : field.value;
+  const shown = typeof field.value === "number" ? format(field.value) : field.value;
+  const error = fieldState.error?.message;
 
   function type({ target: { value } }) {
     setTyped(value);
@@ -27,25 +30,57 @@ export function RupeeInput({ source, label, helperText, ...rest }) {
     <TextField
       id={id}
       name={field.name}
+      inputRef={field.ref}
       label={label ?? inWords(source)}
       value={typed ?? shown}
       error={fieldState.invalid}
-      helperText={<InputHelperText error={fieldState.error?.message} helperText={helperText} />}
+      helperText={
+        (error || helperText !== false) && <InputHelperText error={error} helperText={helperText} />
+      }
       onChange={type}
       onBlur={() => (setTyped(null), field.onBlur())}
-      slotProps={{
-        input: { startAdornment: <InputAdornment position="start">₹</InputAdornment> },
-        htmlInput: { inputMode: "decimal", autoComplete: "off" },
-      }}
+      slotProps={{ input: adornment, htmlInput: { inputMode: "decimal", autoComplete: "off" } }}
       {...rest}
     />
   );
 }
 
+/** Typed in rupees, and held in paise. */
+export const RupeeInput = (props) => (
+  <HundredthsInput
+    format={groupedRupees}
+    adornment={{ startAdornment: <InputAdornment position="start">₹</InputAdornment> }}
+    {...props}
+  />
+);
+
+/** Typed as a percentage, and held in basis points. */
+export const PercentInput = (props) => (
+  <HundredthsInput
+    format={(basisPoints) => basisPoints / 100}
+    adornment={{ endAdornment: <InputAdornment position="end">%</InputAdornment> }}
+    {...props}
+  />
+);
+
 const RAISED_LABEL = { inputLabel: { shrink: true } };
 
-/** Holds `YYYY-MM-DD` text, which no time zone can shift. */
-export const DayInput = (props) => <TextInput type="date" slotProps={RAISED_LABEL} {...props} />;
+/**
+ * Holds `YYYY-MM-DD` text, which no time zone can shift. The day is spelt out under it, because a
+ * browser set to US English puts the month first.
+ */
+export function DayInput({ helperText, ...rest }) {
+  const day = useWatch({ name: useWrappedSource(rest.source) });
+  const hint = [/^\d{4}-\d\d-\d\d$/.test(day) && dayLabel(day), helperText].filter(Boolean);
+  return (
+    <TextInput
+      type="date"
+      slotProps={RAISED_LABEL}
+      helperText={helperText === false ? false : hint.join(". ") || undefined}
+      {...rest}
+    />
+  );
+}
 
 /** Typed in Indian time wherever the browser is, and held as an instant. */
 export const InstantInput = (props) => (
@@ -70,7 +105,7 @@ export function ChoiceInput({ values, ...rest }) {
 /** Picks a record by its name, searching as staff type. */
 export const RecordInput = ({ source, reference, filter, ...rest }) => (
   <ReferenceInput source={source} reference={reference} filter={filter}>
-    <AutocompleteInput sx={{ minWidth: 240 }} {...rest} />
+    <AutocompleteInput autoHighlight {...rest} />
   </ReferenceInput>
 );
 

@@ -8,11 +8,12 @@ import { Frame } from "./Frame.jsx";
 import { addedBySections } from "./sections.js";
 import { SignInPage } from "./SignInPage.jsx";
 import { theme } from "./theme.js";
+import { wording } from "./wording.js";
 
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false },
-    // A write made offline must fail now, and never run later by itself.
+    // Offline, a read says so at once, and a write fails now and never runs later by itself.
+    queries: { retry: false, networkMode: "always", refetchOnReconnect: true },
     mutations: { networkMode: "always" },
   },
 });
@@ -22,6 +23,7 @@ export const Console = () => (
     title="Staff console"
     authProvider={authProvider}
     dataProvider={dataProvider}
+    i18nProvider={wording}
     queryClient={queryClient}
     theme={theme}
     darkTheme={null}

@@ -54,7 +54,7 @@ export function SignInPage() {
         component={Stack}
         spacing={2}
         sx={{
-          width: 380,
+          width: 400,
           maxWidth: "100vw",
           boxSizing: "border-box",
           p: 4,

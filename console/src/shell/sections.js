@@ -4,7 +4,7 @@
  *   resources     react-admin Resource props: `[{name, list, create, edit, show, recordRepresentation, menu}]`
  *   pages         `[{path, component, needs, menu}]`, where `needs` is a route such as "GET /staff/x"
  *   bookingTabs   `[{label, path, order, needs, component}]`, drawn with a booking as the record
- *   dashboardPanels   `[{order, needs, component}]`
+ *   dashboardPanels   `[{order, needs, component}]`, drawn above the waiting work
  *
  * `menu` is `{group, order, label, icon}`.
  */
@@ -12,7 +12,7 @@ const sections = Object.values(
   import.meta.glob("../resources/*/index.jsx", { eager: true, import: "default" }),
 );
 
-export const MENU_GROUPS = ["Money", "Homes", "Construction", "Community", "Settings"];
+export const MENU_GROUPS = ["Money", "Inbox", "Homes", "Construction", "Community", "Settings"];
 
 export const addedBySections = (name) =>
   sections

@@ -2,11 +2,10 @@ import { Box, Typography } from "@mui/material";
 import { staffSignInInput } from "@portal/domain/staff";
 import { PasswordInput, TextInput } from "react-admin";
 import { NewPasswordInputs, typedTwice } from "../kit/passwords.jsx";
+import { Note } from "../kit/text.jsx";
 
 const only = (...names) =>
   staffSignInInput.pick(Object.fromEntries(names.map((name) => [name, true]))).required();
-
-const Hint = (props) => <Typography color="textSecondary" sx={{ mb: 2 }} {...props} />;
 
 const CodeInput = (props) => (
   <TextInput
@@ -28,16 +27,16 @@ const Credentials = () => (
 
 const NewPassword = () => (
   <>
-    <Hint>The one you were given works only for this step.</Hint>
+    <Note>The one you were given works only for this step.</Note>
     <NewPasswordInputs autoFocus />
   </>
 );
 
 const AuthenticatorSetUp = ({ step }) => (
   <>
-    <Hint>
+    <Note>
       Scan this with any authenticator app on your phone, then enter the code that it shows.
-    </Hint>
+    </Note>
     <Box
       component="img"
       src={step.qrCode}
@@ -56,7 +55,7 @@ const AuthenticatorSetUp = ({ step }) => (
 
 const Code = () => (
   <>
-    <Hint>Enter the code from your authenticator app.</Hint>
+    <Note>Enter the code from your authenticator app.</Note>
     <CodeInput helperText="Lost your phone? An admin can reset your sign-in." />
   </>
 );

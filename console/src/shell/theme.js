@@ -1,8 +1,25 @@
-import { colours, radii, softShadow } from "@portal/domain/look";
+import { colours, radii } from "@portal/domain/look";
 
 const fieldDefaults = {
   defaultProps: { variant: "outlined", size: "small", margin: "dense", fullWidth: true },
 };
+
+const focusRing = { outline: `2px solid ${colours.action}`, outlineOffset: -2 };
+
+// One size wherever they stand, except in a table's row.
+const framedButton = {
+  minHeight: 40,
+  padding: "4px 16px",
+  fontSize: 14,
+  "td &": { minHeight: 30, padding: "2px 10px", fontSize: 13 },
+};
+
+const ALERT_TONES = { info: "busy", success: "good", warning: "warn", error: "bad" };
+
+const alertColours = ([severity, tone]) => ({
+  props: { severity, variant: "standard" },
+  style: { color: colours[tone], background: colours[`${tone}-tint`] },
+});
 
 export const theme = {
   palette: {
@@ -17,9 +34,10 @@ export const theme = {
     divider: colours.hairline,
   },
   shape: { borderRadius: radii.field },
-  sidebar: { width: 232, closedWidth: 52 },
+  sidebar: { width: 236, closedWidth: 52 },
   typography: {
     fontFamily: "system-ui, sans-serif",
+    body1: { fontSize: 15 },
     h5: { fontSize: 24, fontWeight: 700 },
     h6: { fontSize: 18, fontWeight: 600 },
     button: { textTransform: "none", fontWeight: 600 },
@@ -28,8 +46,31 @@ export const theme = {
     MuiTextField: fieldDefaults,
     MuiFormControl: fieldDefaults,
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
-    MuiButton: { defaultProps: { disableElevation: true } },
-    MuiCard: { styleOverrides: { root: { boxShadow: softShadow } } },
+    MuiSelect: { defaultProps: { MenuProps: { slotProps: { list: { dense: true } } } } },
+    MuiButtonBase: {
+      defaultProps: { disableRipple: true },
+      styleOverrides: { root: { "&.Mui-focusVisible": focusRing, "&:active": { opacity: 0.8 } } },
+    },
+    MuiButton: {
+      defaultProps: { disableElevation: true },
+      styleOverrides: {
+        root: { whiteSpace: "nowrap", flexShrink: 0, "&.Mui-focusVisible": { outlineOffset: 2 } },
+        text: { minWidth: 0, paddingInline: 8 },
+        contained: framedButton,
+        outlined: framedButton,
+      },
+    },
+    MuiCard: {
+      styleOverrides: { root: { boxShadow: "none", border: `1px solid ${colours.hairline}` } },
+    },
+    MuiDialog: { styleOverrides: { paper: { borderRadius: radii.card } } },
+    MuiAlert: {
+      styleOverrides: {
+        root: { variants: Object.entries(ALERT_TONES).map(alertColours) },
+        action: { alignItems: "center", paddingTop: 0 },
+      },
+    },
+    MuiTableRow: { styleOverrides: { root: { "&:focus-visible": focusRing } } },
     MuiAppBar: {
       defaultProps: { elevation: 0 },
       styleOverrides: {
@@ -43,23 +84,42 @@ export const theme = {
     MuiTableCell: {
       styleOverrides: {
         root: { borderColor: colours.hairline, fontVariantNumeric: "tabular-nums" },
-        sizeSmall: { padding: "10px 14px" },
-        head: { color: colours["muted-on-fill"], fontWeight: 600 },
+        sizeSmall: { padding: "10px 12px" },
+        head: { whiteSpace: "nowrap", color: colours["muted-on-fill"], fontWeight: 600 },
       },
     },
     RaLayout: {
       styleOverrides: {
-        root: { minWidth: 0, "& .RaLayout-content": { minWidth: 0, padding: "8px 24px 32px" } },
+        root: {
+          minWidth: 0,
+          "& .RaLayout-content": {
+            minWidth: 0,
+            padding: "8px 24px 32px",
+            borderLeft: `1px solid ${colours.hairline}`,
+          },
+        },
       },
     },
-    RaToolbar: { styleOverrides: { root: { background: "none" } } },
+    RaListToolbar: {
+      styleOverrides: { root: { padding: "8px 0", gap: 16, flexWrap: "nowrap" } },
+    },
+    RaTopToolbar: { styleOverrides: { root: { gap: 12, alignItems: "center" } } },
+    RaFilterForm: {
+      styleOverrides: { root: { "& .RaFilterForm-filterFormInput": { width: 216 } } },
+    },
+    RaCreateButton: { defaultProps: { variant: "contained" } },
+    RaEditButton: { defaultProps: { variant: "outlined" } },
+    RaSaveButton: { defaultProps: { icon: null } },
+    RaSelectInput: { styleOverrides: { root: { marginTop: 8 } } },
+    RaToolbar: { styleOverrides: { root: { background: "none", "&&": { paddingInline: 16 } } } },
     RaMenuItemLink: {
       styleOverrides: {
         root: {
           margin: "0 8px",
-          padding: "5px 8px",
+          padding: "4px 8px",
           borderRadius: 8,
           fontSize: 14,
+          "& .RaMenuItemLink-icon": { minWidth: 32 },
           "&.RaMenuItemLink-active": { background: colours.fill, fontWeight: 600 },
         },
       },

@@ -1,19 +1,8 @@
 import History from "@mui/icons-material/HistoryOutlined";
-import { Box } from "@mui/material";
-import { useRecordContext } from "react-admin";
 import { InstantField } from "../../kit/fields.jsx";
 import { DayInput, RecordInput } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
-
-function Details() {
-  const { details } = useRecordContext();
-  const isEmpty = Object.keys(details ?? {}).length === 0;
-  return (
-    <Box component="pre" sx={{ m: 1, whiteSpace: "pre-wrap", overflowWrap: "anywhere" }}>
-      {isEmpty ? "Nothing was entered for this action." : JSON.stringify(details, null, 2)}
-    </Box>
-  );
-}
+import { Details } from "./Details.jsx";
 
 const filters = [
   <RecordInput
@@ -24,8 +13,8 @@ const filters = [
     helperText={false}
     alwaysOn
   />,
-  <DayInput key="from" source="from" alwaysOn />,
-  <DayInput key="to" source="to" alwaysOn />,
+  <DayInput key="from" source="from" helperText={false} alwaysOn />,
+  <DayInput key="to" source="to" helperText={false} alwaysOn />,
 ];
 
 const list = (
@@ -33,7 +22,10 @@ const list = (
     <Col source="at" label="When" field={InstantField} />
     <Col source="staffName" label="Who" />
     <Col source="action" />
-    <Col source="recordId" label="Record" sx={{ color: "text.secondary" }} />
+    <Col
+      label="Record"
+      render={({ recordName, details }) => recordName || (details?.name ?? details?.title)}
+    />
   </RecordTable>
 );
 

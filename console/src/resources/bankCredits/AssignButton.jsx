@@ -5,33 +5,29 @@ import { CREDIT_METHODS, creditAssignment } from "@portal/domain/imports";
 import { colours } from "@portal/domain/look";
 import { rupees } from "@portal/domain/money";
 import { METHOD_LABELS } from "@portal/domain/payments";
-import { useMutation } from "@tanstack/react-query";
-import { BooleanInput, TextInput, useNotify, useRefresh } from "react-admin";
+import { BooleanInput, TextInput } from "react-admin";
 import { useFormContext } from "react-hook-form";
 import { callApi } from "../../api.js";
 import { ActionButton } from "../../kit/ActionButton.jsx";
-import { useApi } from "../../kit/hooks.js";
+import { labelsOf } from "../../kit/fields.jsx";
+import { useApi, useOneClick } from "../../kit/hooks.js";
 import { ChoiceInput, RecordInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { KIND_LABELS } from "../ledger/accountKinds.js";
 
-const METHODS = Object.fromEntries(CREDIT_METHODS.map((name) => [name, METHOD_LABELS[name]]));
 const RECEIPTED = "Receipt issued";
 
 const describe = ({ amount, receivedOn, bankReference }) =>
   [rupees(amount), receivedOn && dayLabel(receivedOn), bankReference].filter(Boolean).join(" · ");
 
 function Suggestion({ credit, booking, payment, reason }) {
-  const [notify, refresh, { setValue }] = [useNotify(), useRefresh(), useFormContext()];
+  const { setValue } = useFormContext();
   const isRecorded = payment?.status === "succeeded";
-  const tie = useMutation({
-    mutationFn: () =>
-      callApi("POST", `/staff/bank-credits/${credit.id}/tie`, { paymentId: payment.id }),
-    onSuccess() {
-      notify(isRecorded ? "Linked. No second receipt was issued" : RECEIPTED, { type: "success" });
-      refresh();
-    },
-    onError: (error) => notify(error.message, { type: "error" }),
-  });
+  const tie = useOneClick(
+    () => callApi("POST", `/staff/bank-credits/${credit.id}/tie`, { paymentId: payment.id }),
+    () => (isRecorded ? "Linked. No second receipt was issued" : RECEIPTED),
+  );
 
   function choose() {
     setValue("bookingId", booking.id);
@@ -54,7 +50,6 @@ function Suggestion({ credit, booking, payment, reason }) {
         variant="outlined"
         loading={tie.isPending}
         onClick={payment ? () => tie.mutate() : choose}
-        sx={{ flexShrink: 0 }}
       >
         {payment ? (isRecorded ? "Link to it" : "Issue its receipt") : "Choose"}
       </Button>
@@ -102,14 +97,10 @@ export const AssignButton = ({ credit }) => (
     </Typography>
     <Suggestions credit={credit} />
     <RecordInput source="bookingId" reference="bookings" label="Booking" />
-    <Stack direction="row" spacing={2} useFlexGap>
-      <ChoiceInput
-        source="targetType"
-        label="Towards"
-        values={{ instalment: "Instalments", bill: "Maintenance" }}
-      />
-      <ChoiceInput source="method" values={METHODS} />
-    </Stack>
+    <SideBySide>
+      <ChoiceInput source="targetType" label="Towards" values={KIND_LABELS} />
+      <ChoiceInput source="method" values={labelsOf(CREDIT_METHODS, METHOD_LABELS)} />
+    </SideBySide>
     <TextInput source="payerName" label="Paid by" helperText="The first owner, if left empty" />
     <BooleanInput
       source="isSeparatePayment"

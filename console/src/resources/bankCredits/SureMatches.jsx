@@ -1,9 +1,9 @@
 import { Button } from "@mui/material";
 import { counted } from "@portal/domain/imports";
 import { rupees } from "@portal/domain/money";
-import { useMutation } from "@tanstack/react-query";
-import { useGetList, useListContext, useNotify, useRefresh } from "react-admin";
+import { useGetList, useListContext } from "react-admin";
 import { callApi } from "../../api.js";
+import { useOneClick } from "../../kit/hooks.js";
 
 // The server confirms a batch at a time, so that buyers' own payments never wait long.
 async function confirmAll(projectId) {
@@ -18,17 +18,13 @@ async function confirmAll(projectId) {
 
 export function SureMatches() {
   const { filterValues, setFilters } = useListContext();
-  const [notify, refresh] = [useNotify(), useRefresh()];
   const { projectId, status, q } = filterValues;
   const filter = { projectId, status: "sure" };
   const { total } = useGetList("bank-credits", { filter, pagination: { page: 1, perPage: 1 } });
-  const confirm = useMutation({
-    mutationFn: () => confirmAll(projectId),
-    onSuccess: ({ confirmed, amount }) =>
-      notify(`${counted(confirmed, "receipt")} issued for ${rupees(amount)}`, { type: "success" }),
-    onError: (error) => notify(error.message, { type: "error" }),
-    onSettled: refresh,
-  });
+  const confirm = useOneClick(
+    () => confirmAll(projectId),
+    ({ confirmed, amount }) => `${counted(confirmed, "receipt")} issued for ${rupees(amount)}`,
+  );
   if (!total) return null;
 
   const what = counted(total, "sure match", "sure matches");

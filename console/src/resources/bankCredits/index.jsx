@@ -1,5 +1,5 @@
 import AccountBalance from "@mui/icons-material/AccountBalanceOutlined";
-import { Box, Button, Link as TextLink, Typography } from "@mui/material";
+import { Button } from "@mui/material";
 import { CREDIT_FINDINGS, creditDismissal } from "@portal/domain/imports";
 import { rupees } from "@portal/domain/money";
 import { TextInput, TopToolbar } from "react-admin";
@@ -7,7 +7,10 @@ import { Link } from "react-router-dom";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { DayField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
+import { BookingLink } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { AssignButton } from "./AssignButton.jsx";
 import { SureMatches } from "./SureMatches.jsx";
 
@@ -28,30 +31,27 @@ const TONES = {
   dismissed: "neutral",
 };
 
-const Detail = ({ children }) => (
-  <Typography variant="caption" component="div" color="textSecondary">
-    {children}
-  </Typography>
-);
-
 const narration = (credit) => (
-  <Box sx={{ overflowWrap: "anywhere", minWidth: 200 }}>
-    {credit.narration}
-    <Detail>{[credit.projectName, credit.reference].filter(Boolean).join(" · ")}</Detail>
-  </Box>
+  <Lines
+    first={credit.narration}
+    second={[credit.projectName, credit.reference].filter(Boolean).join(" · ")}
+    sx={{ overflowWrap: "anywhere", minWidth: 200 }}
+  />
 );
 
 const match = ({ bookingId, unitLabel, payerName, finding, receiptNumber, dismissalReason }) => (
-  <>
-    {bookingId && (
-      <TextLink component={Link} to={`/bookings/${bookingId}/show`}>
-        {[unitLabel, payerName].filter(Boolean).join(", ")}
-      </TextLink>
-    )}
-    <Detail>
-      {CREDIT_FINDINGS[finding] ?? receiptNumber ?? dismissalReason ?? "No reference that we know"}
-    </Detail>
-  </>
+  <Lines
+    first={
+      bookingId && (
+        <BookingLink id={bookingId} tab="ledger">
+          {[unitLabel, payerName].filter(Boolean).join(", ")}
+        </BookingLink>
+      )
+    }
+    second={
+      CREDIT_FINDINGS[finding] ?? receiptNumber ?? dismissalReason ?? "No reference that we know"
+    }
+  />
 );
 
 function actionsOf(credit) {
@@ -68,7 +68,7 @@ function actionsOf(credit) {
     );
   }
   return (
-    <Box sx={{ whiteSpace: "nowrap" }}>
+    <RowActions>
       <AssignButton credit={credit} />
       <ActionButton
         label="Dismiss"
@@ -81,7 +81,7 @@ function actionsOf(credit) {
         <p>For money that is not from a buyer, such as interest. You can reopen it later.</p>
         <TextInput source="reason" autoFocus />
       </ActionButton>
-    </Box>
+    </RowActions>
   );
 }
 
@@ -111,7 +111,7 @@ const list = (
       source="status"
       render={({ status }) => <StatusChip status={status} tone={TONES[status]} />}
     />
-    <Col label="Actions" render={actionsOf} />
+    <Col label="Actions" align="right" render={actionsOf} />
   </RecordTable>
 );
 

@@ -1,20 +1,21 @@
 import { Alert } from "@mui/material";
 import { BILL_BASES, billRunInput, billRunScope } from "@portal/domain/bills";
 import { daysAfter } from "@portal/domain/dates";
+import { counted } from "@portal/domain/imports";
 import { rupees } from "@portal/domain/money";
 import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { ChoiceInput, DayInput, RecordInput, RupeeInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
-import { SideBySide, today } from "../ledger/parts.jsx";
+import { today } from "../../kit/today.js";
 
 const DAYS_TO_PAY = 14;
-const billCount = (count) => `${count} ${count === 1 ? "bill" : "bills"}`;
 
 const Plan = ({ count, total, alreadyBilled, withoutArea, sample }) => (
   <Alert severity={count > 0 && withoutArea.length === 0 ? "info" : "warning"} sx={{ mb: 1 }}>
-    <strong>{`${billCount(count)} will be raised, ${rupees(total)} in all.`}</strong>
+    <strong>{`${counted(count, "bill")} will be raised, ${rupees(total)} in all.`}</strong>
     {count > 0 && (
       <div>{`Such as ${sample.map((bill) => `${bill.unitLabel} ${rupees(bill.amount)}`).join("; ")}.`}</div>
     )}
@@ -67,7 +68,7 @@ export const RaiseBillsButton = () => (
       lateFee: 0,
       dueDate: daysAfter(today(), DAYS_TO_PAY),
     }}
-    done={({ count, total }) => `${billCount(count)} raised, ${rupees(total)} in all`}
+    done={({ count, total }) => `${counted(count, "bill")} raised, ${rupees(total)} in all`}
   >
     <Inputs />
   </ActionButton>

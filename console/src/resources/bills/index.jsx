@@ -3,20 +3,25 @@ import { billTerms } from "@portal/domain/bills";
 import { monthLabel } from "@portal/domain/dates";
 import { TopToolbar } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
-import { DayField, RupeeField, StatusField } from "../../kit/fields.jsx";
+import { DayField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { DayInput, projectFilter, RupeeInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
+import { BookingLink } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { RaiseBillsButton } from "./RaiseBillsButton.jsx";
 
 const TABS = {
   All: {},
-  Due: { status: "due" },
-  Overdue: { status: "overdue" },
+  Due: { status: "due", isEnded: false },
+  Overdue: { status: "overdue", isEnded: false },
   Paid: { status: "paid" },
+  "Ended bookings": { isEnded: true },
 };
 
 const rowActions = ({ status, paidAmount, unitLabel, label, amount, lateFee, dueDate }) => (
-  <>
+  <RowActions>
+    {" "}
     {status !== "paid" && (
       <ActionButton
         label="Correct"
@@ -42,8 +47,16 @@ const rowActions = ({ status, paidAmount, unitLabel, label, amount, lateFee, due
         <p>{`Remove “${label}” from ${unitLabel}?`}</p>
       </ActionButton>
     )}
-  </>
+  </RowActions>
 );
+
+// The unit's next residents do not inherit a bill, and its earlier ones can no longer pay in the app.
+const standing = ({ status, endedAt }) =>
+  endedAt && status !== "paid" ? (
+    <Lines first={<StatusChip label="Left unpaid" />} second="Booking ended" />
+  ) : (
+    <StatusChip status={status} />
+  );
 
 const list = (
   <RecordTable
@@ -58,13 +71,17 @@ const list = (
     empty="No bills here. Raise a month's bills, or import them."
   >
     <Col source="period" label="Month" render={({ period }) => monthLabel(period)} />
-    <Col source="unitLabel" label="Unit" />
+    <Col
+      source="unitLabel"
+      label="Unit"
+      render={(bill) => <BookingLink id={bill.bookingId}>{bill.unitLabel}</BookingLink>}
+    />
     <Col source="projectName" label="Project" />
     <Col source="dueDate" field={DayField} />
     <Col source="payable" field={RupeeField} align="right" disableSort />
     <Col source="paidAmount" label="Paid" field={RupeeField} align="right" />
-    <Col source="status" field={StatusField} />
-    <Col label="Actions" render={rowActions} />
+    <Col source="status" render={standing} />
+    <Col label="Actions" align="right" render={rowActions} />
   </RecordTable>
 );
 

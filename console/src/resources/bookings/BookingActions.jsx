@@ -1,7 +1,8 @@
 import { bookingTerms, cancellationInput, transferInput } from "@portal/domain/bookings";
 import { TextInput, useRedirect } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
-import { NO_OWNER_YET, OwnersInput, PriceInputs, PromiseInput, today } from "./inputs.jsx";
+import { today } from "../../kit/today.js";
+import { NO_OWNER_YET, OwnersInput, PriceInputs, PromiseInput } from "./inputs.jsx";
 
 export function BookingActions({ booking }) {
   const redirect = useRedirect();

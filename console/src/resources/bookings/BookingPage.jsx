@@ -1,19 +1,20 @@
 import { Alert } from "@mui/material";
 import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { percentLabel, rupees, withGst } from "@portal/domain/money";
-import { Link, Show, TabbedShowLayout, TabbedShowLayoutTabs, useRecordContext } from "react-admin";
+import { TabbedShowLayout, TabbedShowLayoutTabs } from "react-admin";
 import { FactRow } from "../../kit/FactRow.jsx";
 import { inWords } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
 import { useCanCall } from "../../kit/hooks.js";
+import { BookingLink } from "../../kit/links.jsx";
+import { RecordPage } from "../../kit/RecordPage.jsx";
 import { addedBySections } from "../../shell/sections.js";
 import { BookingActions } from "./BookingActions.jsx";
 import { stageChip } from "./stages.jsx";
 
-const bookingLink = (id, text) => id && <Link to={`/bookings/${id}/show`}>{text}</Link>;
+const bookingLink = (id, text) => id && <BookingLink id={id}>{text}</BookingLink>;
 
-function Header() {
-  const booking = useRecordContext();
+function Header({ booking }) {
   const { price, gstRate, endedAt } = booking;
   return (
     <>
@@ -45,18 +46,22 @@ export function BookingPage() {
   const canCall = useCanCall();
   const tabs = addedBySections("bookingTabs").filter(({ needs }) => canCall(needs));
   return (
-    <Show title="Booking" actions={false} component="div" emptyWhileLoading>
-      <Header />
-      <TabbedShowLayout
-        tabs={<TabbedShowLayoutTabs variant="scrollable" />}
-        sx={{ "& .RaTabbedShowLayout-content": { px: 0 } }}
-      >
-        {tabs.map(({ label, path, component: Panel }, index) => (
-          <TabbedShowLayout.Tab key={label} label={label} path={index === 0 ? undefined : path}>
-            <Panel />
-          </TabbedShowLayout.Tab>
-        ))}
-      </TabbedShowLayout>
-    </Show>
+    <RecordPage title="Booking">
+      {(booking) => (
+        <>
+          <Header booking={booking} />
+          <TabbedShowLayout
+            tabs={<TabbedShowLayoutTabs variant="scrollable" />}
+            sx={{ "& .RaTabbedShowLayout-content": { px: 0 } }}
+          >
+            {tabs.map(({ label, path, component: TabContent }, index) => (
+              <TabbedShowLayout.Tab key={label} label={label} path={index === 0 ? undefined : path}>
+                <TabContent />
+              </TabbedShowLayout.Tab>
+            ))}
+          </TabbedShowLayout>
+        </>
+      )}
+    </RecordPage>
   );
 }

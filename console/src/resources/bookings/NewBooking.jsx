@@ -3,19 +3,14 @@ import { bookingInput, GST_RATES } from "@portal/domain/bookings";
 import { Create, SaveButton, SimpleForm, Toolbar } from "react-admin";
 import { checkedBy } from "../../kit/formPages.jsx";
 import { RecordInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
+import { today } from "../../kit/today.js";
 import { SchedulePreview } from "../plans/SchedulePreview.jsx";
-import {
-  NO_OWNER_YET,
-  OwnersInput,
-  PriceInputs,
-  PromiseInput,
-  SideBySide,
-  today,
-} from "./inputs.jsx";
+import { NO_OWNER_YET, OwnersInput, PriceInputs, PromiseInput } from "./inputs.jsx";
 
 const Part = ({ title, children }) => (
   <Box component="section" sx={{ width: "100%", mb: 1.5 }}>
-    <Typography variant="h6" component="h3">
+    <Typography variant="h6" component="h2" gutterBottom>
       {title}
     </Typography>
     {children}

@@ -1,55 +1,18 @@
-import Add from "@mui/icons-material/Add";
-import { Button, Stack } from "@mui/material";
 import { GST_RATES } from "@portal/domain/bookings";
-import { dayInIndia } from "@portal/domain/dates";
 import { percentLabel, rupees, withGst } from "@portal/domain/money";
-import { ArrayInput, SelectInput, SimpleFormIterator, useSimpleFormIterator } from "react-admin";
+import { ArrayInput, SelectInput } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
+import { Rows } from "../../kit/Rows.jsx";
 import { PersonInputs } from "../customers/PersonInputs.jsx";
 
-export const today = () => dayInIndia(Date.now());
-
 export const NO_OWNER_YET = [{ phone: "", name: "", email: "" }];
-
-export const SideBySide = ({ children }) => (
-  <Stack
-    direction={{ xs: "column", md: "row" }}
-    sx={{ columnGap: 2, width: "100%", alignItems: "flex-start" }}
-  >
-    {children}
-  </Stack>
-);
-
-// Left to itself, a row shows its buttons only under the pointer.
-const ROWS = {
-  "& .RaSimpleFormIterator-action": { visibility: "visible" },
-  "& .RaSimpleFormIterator-line": { pt: 1 },
-};
-
-export const Rows = ({ addLabel, ...rest }) => (
-  <SimpleFormIterator
-    disableClear
-    fullWidth
-    sx={ROWS}
-    addButton={<AddRowButton label={addLabel} />}
-    {...rest}
-  />
-);
-
-function AddRowButton({ label }) {
-  const { add } = useSimpleFormIterator();
-  return (
-    <Button size="small" startIcon={<Add />} onClick={() => add()}>
-      {label}
-    </Button>
-  );
-}
 
 export const OwnersInput = () => (
   <ArrayInput source="owners" label={false} helperText={false} sx={{ m: 0 }}>
     <Rows disableReordering addLabel="Add a co-owner">
-      <PersonInputs direction="row" />
+      <PersonInputs columns={3} />
     </Rows>
   </ArrayInput>
 );
@@ -59,7 +22,7 @@ export function PriceInputs({ dayLabel = "Booked on" }) {
   const isPriced = [price, gstRate].every(Number.isSafeInteger);
   const rates = [...new Set([...GST_RATES, gstRate])].filter(Number.isInteger);
   return (
-    <SideBySide>
+    <SideBySide columns={3}>
       <RupeeInput
         source="price"
         label="Price before GST"
@@ -69,7 +32,6 @@ export function PriceInputs({ dayLabel = "Booked on" }) {
         source="gstRate"
         label="GST"
         choices={rates.map((id) => ({ id, name: percentLabel(id) }))}
-        sx={{ mt: 1 }}
       />
       <DayInput source="bookedOn" label={dayLabel} />
     </SideBySide>

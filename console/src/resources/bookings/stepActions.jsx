@@ -5,8 +5,9 @@ import { handoverInput, handoverObstacles, inspectionInput } from "@portal/domai
 import { TextInput } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { DayInput } from "../../kit/inputs.jsx";
+import { today } from "../../kit/today.js";
 import { UploadsInput } from "../../kit/UploadsInput.jsx";
-import { PromiseInput, today } from "./inputs.jsx";
+import { PromiseInput } from "./inputs.jsx";
 
 function agreement({ agreementRegisteredOn, agreementNumber, promisedPossessionOn }) {
   return (

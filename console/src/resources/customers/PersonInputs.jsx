@@ -1,12 +1,12 @@
-import { Stack } from "@mui/material";
 import { parsePhone } from "@portal/domain/phones";
 import { useEffect } from "react";
 import { TextInput, useWrappedSource } from "react-admin";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useApi } from "../../kit/hooks.js";
+import { SideBySide } from "../../kit/layout.jsx";
 
 /** A person, by mobile number. A customer who already has the number is shown, and used. */
-export function PersonInputs({ direction = "column" }) {
+export function PersonInputs({ columns = 1 }) {
   const { setValue, getValues } = useFormContext();
   const nameField = useWrappedSource("name");
   const phone = parsePhone(useWatch({ name: useWrappedSource("phone") }) ?? "");
@@ -25,7 +25,7 @@ export function PersonInputs({ direction = "column" }) {
 
   const finding = known ? `Existing customer: ${knownName}` : "A new customer will be created";
   return (
-    <Stack direction={{ xs: "column", md: direction }} sx={{ columnGap: 2, width: "100%" }}>
+    <SideBySide columns={columns}>
       <TextInput
         source="phone"
         label="Mobile number"
@@ -34,6 +34,6 @@ export function PersonInputs({ direction = "column" }) {
       />
       <TextInput source="name" label="Name" />
       {!known && <TextInput source="email" label="Email (optional)" />}
-    </Stack>
+    </SideBySide>
   );
 }

@@ -15,15 +15,16 @@ const list = (
   </RecordTable>
 );
 
-const Inputs = () => (
+const Inputs = ({ isEdit }) => (
   <>
     <TextInput source="name" />
     <TextInput
       source="phone"
       label="Mobile number"
-      helperText="They sign in with it. Changing it signs them out."
+      type="tel"
+      helperText={isEdit ? "Changing it signs them out" : "They sign in with it"}
     />
-    <TextInput source="email" />
+    <TextInput source="email" label="Email (optional)" />
   </>
 );
 

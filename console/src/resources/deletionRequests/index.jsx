@@ -53,7 +53,7 @@ export default {
   resources: [
     {
       name: "deletion-requests",
-      menu: { group: "Settings", order: 70, label: "Data deletion", icon: PersonRemove },
+      menu: { group: "Inbox", order: 30, label: "Data deletion", icon: PersonRemove },
       list,
     },
   ],

@@ -1,58 +1,20 @@
-import {
-  Alert,
-  Stack,
-  Table,
-  TableBody,
-  TableCell,
-  TableContainer,
-  TableHead,
-  TableRow,
-  Typography,
-} from "@mui/material";
+import { Alert, Stack, Typography } from "@mui/material";
 import { demandRequest } from "@portal/domain/demands";
 import { rupees } from "@portal/domain/money";
 import { useWatch } from "react-hook-form";
 import { FactRow } from "../../kit/FactRow.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { moneyColumn, PlainTable } from "../../kit/PlainTable.jsx";
 
-const AMOUNTS = {
-  paid: "Already paid",
-  balance: "Demanded",
-  tds: "Of which TDS",
-  arrears: "Arrears",
-};
-
-const Letters = ({ items }) => (
-  <TableContainer tabIndex={0} sx={{ maxHeight: 260 }}>
-    <Table size="small" stickyHeader aria-label="Letters to issue">
-      <TableHead>
-        <TableRow>
-          <TableCell>Unit</TableCell>
-          <TableCell>Owners</TableCell>
-          {Object.values(AMOUNTS).map((label) => (
-            <TableCell key={label} align="right">
-              {label}
-            </TableCell>
-          ))}
-        </TableRow>
-      </TableHead>
-      <TableBody>
-        {items.map((letter) => (
-          <TableRow key={letter.id}>
-            <TableCell>{letter.unitLabel}</TableCell>
-            <TableCell>{letter.ownerNames.join(", ")}</TableCell>
-            {Object.keys(AMOUNTS).map((name) => (
-              <TableCell key={name} align="right">
-                {rupees(letter[name])}
-              </TableCell>
-            ))}
-          </TableRow>
-        ))}
-      </TableBody>
-    </Table>
-  </TableContainer>
-);
+const COLUMNS = [
+  { title: "Unit", cell: (letter) => letter.unitLabel, sx: { whiteSpace: "nowrap" } },
+  { title: "Owners", cell: (letter) => letter.ownerNames.join(", ") },
+  moneyColumn("Already paid", (letter) => letter.paid),
+  moneyColumn("Demanded", (letter) => letter.balance),
+  moneyColumn("Of which TDS", (letter) => letter.tds),
+  moneyColumn("Arrears", (letter) => letter.arrears),
+];
 
 /** What the form around it would raise. */
 export function DemandPreview() {
@@ -75,7 +37,12 @@ export function DemandPreview() {
               price should be collected before it is registered.
             </Alert>
           )}
-          <Letters items={items} />
+          <PlainTable
+            label="Letters to issue"
+            columns={COLUMNS}
+            rows={items}
+            sx={{ maxHeight: 260 }}
+          />
           {count > items.length && (
             <Typography color="textSecondary">The first {items.length} are listed.</Typography>
           )}

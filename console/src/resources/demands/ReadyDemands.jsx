@@ -1,5 +1,5 @@
 import { Card, Stack, Typography } from "@mui/material";
-import { dayInIndia, dayLabel, daysAfter } from "@portal/domain/dates";
+import { dayLabel, daysAfter } from "@portal/domain/dates";
 import { demandRequest, USUAL_DAYS_TO_PAY } from "@portal/domain/demands";
 import { rupees } from "@portal/domain/money";
 import { useRedirect } from "react-admin";
@@ -7,7 +7,9 @@ import { ActionButton } from "../../kit/ActionButton.jsx";
 import { FactRow } from "../../kit/FactRow.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { DayInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { today } from "../../kit/today.js";
 import { TowerInput } from "../../kit/TowerInput.jsx";
 import { DemandPreview } from "./DemandPreview.jsx";
 
@@ -28,10 +30,10 @@ function ReadyCard({
   amount,
 }) {
   const redirect = useRedirect();
-  const dueDate = daysAfter(dayInIndia(new Date()), USUAL_DAYS_TO_PAY);
+  const dueDate = daysAfter(today(), USUAL_DAYS_TO_PAY);
   const facts = {
     [projectName]: title,
-    Completed: actualDate && dayLabel(actualDate),
+    Completed: actualDate ? dayLabel(actualDate) : "Varies",
     Towers: towers.join(", "),
     Bookings: count,
     Amount: rupees(amount),
@@ -42,7 +44,10 @@ function ReadyCard({
       aria-label={`${title}, ${projectName}`}
       sx={{ p: 2.5, display: "flex", flexWrap: "wrap", alignItems: "center", gap: 2 }}
     >
-      <FactRow facts={facts} sx={{ flex: 1 }} />
+      <FactRow
+        facts={facts}
+        sx={{ flex: 1, display: "grid", gap: 2, gridTemplateColumns: "2fr 1fr 1fr 0.7fr 1.2fr" }}
+      />
       <ActionButton
         label="Preview and raise"
         title={`Demands for ${title}`}
@@ -55,10 +60,10 @@ function ReadyCard({
         done={confirmation}
         onDone={({ id }) => id && redirect("show", "demand-runs", id)}
       >
-        <Stack direction="row" sx={{ gap: 2, alignItems: "baseline" }}>
+        <SideBySide>
           <TowerInput towers={towers} />
           <DayInput source="dueDate" helperText="It cannot be changed afterwards" />
-        </Stack>
+        </SideBySide>
         <DemandPreview />
       </ActionButton>
     </Card>

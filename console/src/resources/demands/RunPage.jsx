@@ -1,11 +1,11 @@
 import { Card, LinearProgress, Typography } from "@mui/material";
 import { dayLabel, instantLabel } from "@portal/domain/dates";
 import { rupees } from "@portal/domain/money";
-import { Show, useRecordContext } from "react-admin";
-import { BookingField } from "../../kit/BookingField.jsx";
 import { FactRow } from "../../kit/FactRow.jsx";
 import { FileLinkField, NamesField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
+import { BookingField } from "../../kit/links.jsx";
+import { RecordPage } from "../../kit/RecordPage.jsx";
 import { Col, NestedTable } from "../../kit/RecordTable.jsx";
 
 const TABS = { All: {}, "Not opened": { isOpened: false }, Opened: { isOpened: true } };
@@ -19,8 +19,7 @@ function delivery({ openedAt, withdrawnAt }) {
   return <StatusChip tone="good" label={`Opened ${instantLabel(openedAt)}`} />;
 }
 
-function Run() {
-  const run = useRecordContext();
+function Run({ run }) {
   const facts = {
     Project: run.projectName,
     Tower: run.tower ?? "Every tower",
@@ -66,13 +65,7 @@ function Run() {
 }
 
 export const RunPage = () => (
-  <Show
-    title="Demands"
-    actions={false}
-    component="div"
-    emptyWhileLoading
-    queryOptions={WHILE_DRAWING}
-  >
-    <Run />
-  </Show>
+  <RecordPage title="Demands" queryOptions={WHILE_DRAWING}>
+    {(run) => <Run run={run} />}
+  </RecordPage>
 );

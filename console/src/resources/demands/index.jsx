@@ -1,4 +1,5 @@
 import Letter from "@mui/icons-material/ForwardToInboxOutlined";
+import { Box } from "@mui/material";
 import { DayField, InstantField, RupeeField } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
@@ -10,7 +11,9 @@ const DemandsPage = () => (
   <>
     <Heading title="Ready to raise" />
     <ReadyDemands />
-    <Heading isSection title="Raised" />
+    <Box sx={{ mt: 2, mb: -1 }}>
+      <Heading title="Raised" />
+    </Box>
     <RecordTable filters={[projectFilter]} actions={false} empty="No demands have been raised yet.">
       <Col source="raisedAt" label="Raised" field={InstantField} />
       <Col source="title" label="For" />

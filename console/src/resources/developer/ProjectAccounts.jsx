@@ -4,19 +4,20 @@ import { financialYear } from "@portal/domain/dates";
 import { receiptNumber } from "@portal/domain/receipts";
 import { RecordContextProvider, TextInput } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
 import { OwnPasswordInput } from "../../kit/passwords.jsx";
-import { FigureTable, SideBySide, today } from "../ledger/parts.jsx";
+import { PlainTable } from "../../kit/PlainTable.jsx";
+import { Lines } from "../../kit/text.jsx";
+import { today } from "../../kit/today.js";
 
 const accountOf = ({ bankAccount: account }) =>
   account ? (
-    <>
-      {account.accountName}
-      <Typography variant="body2" color="textSecondary">
-        {[account.bankName, account.accountNumber, account.ifsc, account.upiId]
-          .filter(Boolean)
-          .join(" · ")}
-      </Typography>
-    </>
+    <Lines
+      first={account.accountName}
+      second={[account.bankName, account.accountNumber, account.ifsc, account.upiId]
+        .filter(Boolean)
+        .join(" · ")}
+    />
   ) : (
     <Typography variant="body2" color="error">
       None yet, so buyers cannot pay by transfer or UPI. An admin can add it.
@@ -66,18 +67,19 @@ const actionsOf = (project) => (
 );
 
 const COLUMNS = [
-  { title: "Project", value: (project) => project.name },
+  { title: "Project", cell: (project) => project.name },
   {
     title: "Receipts look like",
-    value: (project) => receiptNumber(project.receiptPrefix, financialYear(today()), 123),
+    cell: (project) => receiptNumber(project.receiptPrefix, financialYear(today()), 123),
+    sx: { whiteSpace: "nowrap" },
   },
-  { title: "Bank account", value: accountOf },
-  { title: "Actions", value: actionsOf, align: "right" },
+  { title: "Bank account", cell: accountOf },
+  { title: "Actions", cell: actionsOf, align: "right" },
 ];
 
 export const ProjectAccounts = ({ projects }) =>
   projects.length > 0 ? (
-    <FigureTable label="Projects" columns={COLUMNS} rows={projects} />
+    <PlainTable label="Projects" columns={COLUMNS} rows={projects} />
   ) : (
     <Typography color="textSecondary">Add a project first.</Typography>
   );

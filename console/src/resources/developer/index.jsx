@@ -1,11 +1,12 @@
-import Bank from "@mui/icons-material/AccountBalanceOutlined";
-import { Alert, Card, Stack, Typography } from "@mui/material";
+import Business from "@mui/icons-material/BusinessCenterOutlined";
+import { Alert, Stack } from "@mui/material";
 import { developerInput } from "@portal/domain/accounts";
 import { TextInput, Title } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
+import { FactRow } from "../../kit/FactRow.jsx";
 import { useApi } from "../../kit/hooks.js";
+import { Panel } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
-import { SideBySide } from "../ledger/parts.jsx";
 import { ProjectAccounts } from "./ProjectAccounts.jsx";
 
 const LABELS = {
@@ -16,18 +17,6 @@ const LABELS = {
   phone: "Phone",
   email: "Email",
 };
-
-const Section = ({ title, action, children }) => (
-  <Card sx={{ p: 2.5 }}>
-    <Stack direction="row" sx={{ mb: 1, justifyContent: "space-between" }}>
-      <Typography variant="h6" component="h2">
-        {title}
-      </Typography>
-      {action}
-    </Stack>
-    {children}
-  </Card>
-);
 
 const editButton = (details) => (
   <ActionButton
@@ -47,18 +36,12 @@ const editButton = (details) => (
 
 const Details = ({ details }) =>
   details ? (
-    <SideBySide component="dl">
-      {Object.entries(LABELS).map(([name, label]) => (
-        <div key={name}>
-          <Typography component="dt" variant="body2" color="textSecondary">
-            {label}
-          </Typography>
-          <Typography component="dd" sx={{ mb: 1.5 }}>
-            {details[name] ?? "Not given"}
-          </Typography>
-        </div>
-      ))}
-    </SideBySide>
+    <FactRow
+      sx={{ display: "grid", gridTemplateColumns: "1fr 1fr" }}
+      facts={Object.fromEntries(
+        Object.entries(LABELS).map(([name, label]) => [label, details[name] ?? "Not given"]),
+      )}
+    />
   ) : (
     <Alert severity="warning">
       Enter these before the first payment. A receipt cannot be changed once it is issued.
@@ -73,12 +56,12 @@ function DeveloperPage() {
       <Loaded query={query}>
         {({ details, projects }) => (
           <>
-            <Section title="Printed on receipts and letters" action={editButton(details)}>
+            <Panel title="Printed on receipts and letters" action={editButton(details)}>
               <Details details={details} />
-            </Section>
-            <Section title="Bank accounts and receipt numbers">
+            </Panel>
+            <Panel title="Bank accounts and receipt numbers">
               <ProjectAccounts projects={projects} />
-            </Section>
+            </Panel>
           </>
         )}
       </Loaded>
@@ -92,7 +75,7 @@ export default {
       path: "/developer",
       component: DeveloperPage,
       needs: "GET /staff/developer",
-      menu: { group: "Settings", order: 10, label: "Developer and bank", icon: Bank },
+      menu: { group: "Settings", order: 10, label: "Developer and bank", icon: Business },
     },
   ],
 };

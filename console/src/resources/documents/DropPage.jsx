@@ -1,26 +1,13 @@
-import {
-  Alert,
-  Button,
-  LinearProgress,
-  MenuItem,
-  Stack,
-  TextField,
-  Typography,
-} from "@mui/material";
-import { FILES_PER_BATCH } from "@portal/domain/documents";
-import { unitMatcher } from "@portal/domain/fileMatching";
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
-import { Title, useGetList } from "react-admin";
+import { Box, Stack } from "@mui/material";
+import { useEffect, useState } from "react";
+import { Title } from "react-admin";
 import { useBlocker } from "react-router-dom";
-import { callApi } from "../../api.js";
-import { DropZone } from "../../kit/DropZone.jsx";
 import { useApi } from "../../kit/hooks.js";
+import { SideBySide } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
-import { batchItemOf, planOf } from "./dropPlan.js";
-import { DropPreview } from "./DropPreview.jsx";
+import { ProjectPicker } from "../../kit/pickers.jsx";
+import { DropBatch } from "./DropBatch.jsx";
 import { PaperSelect } from "./DropRow.jsx";
-import { counted } from "./papers.js";
 import { useDroppedFiles } from "./useDroppedFiles.js";
 
 function useLeaveWarning(hasWork) {
@@ -32,77 +19,7 @@ function useLeaveWarning(hasWork) {
   }, [hasWork]);
 }
 
-function Batch({ projectId, units, usualPaper, dropped, onFiled }) {
-  const match = useMemo(() => {
-    const [read, known] = [unitMatcher(units), new Map()];
-    return (name) => known.get(name) ?? known.set(name, read(name)).get(name);
-  }, [units]);
-  const booked = useMemo(() => units.filter((unit) => unit.bookingId), [units]);
-  // A unit chosen by hand is looked up again, as what it holds changes with each batch.
-  const current = (unit) => unit && (booked.find((it) => it.bookingId === unit.bookingId) ?? null);
-  const files = dropped.files.map((file) => ({ ...file, unit: current(file.unit) }));
-  const rows = planOf(files, match, usualPaper);
-  const ready = rows.filter((row) => row.state === "ready").slice(0, FILES_PER_BATCH);
-  const failed = rows.filter((row) => row.canRetry);
-  const arrived = rows.filter((row) => row.fileUrl || row.refusal).length;
-
-  const filing = useMutation({
-    mutationFn: (sent) =>
-      callApi("POST", "/staff/documents/batches", { projectId, items: sent.map(batchItemOf) }),
-    onSuccess: (answer, sent) => dropped.remove(sent),
-    onSettled: onFiled,
-  });
-
-  return (
-    <>
-      <DropZone
-        label="PDFs or scans named by unit, such as “A-1204 Agreement.pdf”"
-        multiple
-        onFiles={(blobs) => (filing.reset(), dropped.add(blobs))}
-      />
-      {arrived < rows.length && (
-        <LinearProgress
-          aria-label="Uploading"
-          variant="determinate"
-          value={(100 * arrived) / rows.length}
-        />
-      )}
-      {filing.error && <Alert severity="error">{filing.error.message}</Alert>}
-      {filing.data && (
-        <Alert severity="success">
-          {counted(filing.data.documents, "document")} added to{" "}
-          {counted(filing.data.bookings, "booking")}. Their owners have been told.
-        </Alert>
-      )}
-      {rows.length > 0 && (
-        <>
-          <Stack direction="row" spacing={2} sx={{ alignItems: "center" }}>
-            <Typography color="textSecondary" sx={{ flex: 1 }}>
-              Owners see none of these yet. Files that are not ready stay here.
-            </Typography>
-            {failed.length > 0 && (
-              <Button onClick={() => dropped.retry(failed)}>
-                Upload {counted(failed.length, "file")} again
-              </Button>
-            )}
-            <Button
-              variant="contained"
-              disabled={ready.length === 0 || arrived < rows.length}
-              loading={filing.isPending}
-              onClick={() => filing.mutate(ready)}
-            >
-              Show {counted(ready.length, "document")} to owners
-            </Button>
-          </Stack>
-          <DropPreview rows={rows} booked={booked} dropped={dropped} />
-        </>
-      )}
-    </>
-  );
-}
-
 export function DropPage() {
-  const projects = useGetList("projects", { pagination: { page: 1, perPage: 1000 } });
   const [projectId, setProjectId] = useState("");
   const [usualPaper, setUsualPaper] = useState(null);
   const targets = useApi("/staff/document-targets", { projectId }, { enabled: Boolean(projectId) });
@@ -112,37 +29,26 @@ export function DropPage() {
   return (
     <Stack spacing={2} sx={{ my: 3 }}>
       <Title title="Drop many files" />
-      <Loaded query={projects}>
-        {(choices) => (
-          <Stack direction="row" spacing={2} sx={{ maxWidth: 760 }}>
-            <TextField
-              select
-              fullWidth
-              size="small"
-              label="Project"
-              helperText="Choose it first: projects share unit numbers"
-              value={projectId}
-              onChange={({ target }) => setProjectId(target.value)}
-            >
-              {choices.map(({ id, name }) => (
-                <MenuItem key={id} value={id}>
-                  {name}
-                </MenuItem>
-              ))}
-            </TextField>
-            <PaperSelect
-              label="Usual paper"
-              helperText="For files whose name does not say what they are"
-              value={usualPaper}
-              onChange={setUsualPaper}
-            />
-          </Stack>
-        )}
-      </Loaded>
+      <Box sx={{ maxWidth: 760 }}>
+        <SideBySide>
+          <ProjectPicker
+            helperText="Choose it first: projects share unit numbers"
+            value={projectId}
+            onChange={setProjectId}
+          />
+          <PaperSelect
+            label="Usual paper"
+            margin="dense"
+            helperText="For files whose name does not say what they are"
+            value={usualPaper}
+            onChange={setUsualPaper}
+          />
+        </SideBySide>
+      </Box>
       {projectId && (
         <Loaded query={targets}>
           {({ items }) => (
-            <Batch
+            <DropBatch
               projectId={projectId}
               units={items}
               usualPaper={usualPaper}

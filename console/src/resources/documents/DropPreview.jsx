@@ -1,27 +1,25 @@
-import {
-  Card,
-  Tab,
-  Table,
-  TableBody,
-  TableCell,
-  TableHead,
-  TablePagination,
-  TableRow,
-  Tabs,
-} from "@mui/material";
+import { Card, Table, TableBody, TableCell, TableHead, TableRow } from "@mui/material";
 import { useState } from "react";
+import { ViewTabs } from "../../kit/layout.jsx";
+import { usePages } from "../../kit/PlainTable.jsx";
 import { DropRow, STATES } from "./DropRow.jsx";
 
 const PER_PAGE = 25;
 
 export function DropPreview({ rows, booked, dropped }) {
-  const [view, setView] = useState({ state: "all", page: 0, touched: [] });
+  const [view, setView] = useState({ state: "all", touched: [] });
   const inState = (state) => rows.filter((row) => state === "all" || row.state === state);
   // A row that is being corrected stays in view, though its state has changed.
   const listed = rows.filter(
     (row) => ["all", row.state].includes(view.state) || view.touched.includes(row.key),
   );
-  const page = Math.min(view.page, Math.max(0, Math.ceil(listed.length / PER_PAGE) - 1));
+  const [shown, pager] = usePages(listed, PER_PAGE);
+  const labels = Object.fromEntries(
+    ["all", "unsure", "refused", "ready"].map((state) => [
+      state,
+      `${STATES[state]?.label ?? "All"} (${inState(state).length})`,
+    ]),
+  );
 
   function change({ key }, changes) {
     setView({ ...view, touched: [...view.touched, key] });
@@ -30,18 +28,11 @@ export function DropPreview({ rows, booked, dropped }) {
 
   return (
     <Card>
-      <Tabs
+      <ViewTabs
+        labels={labels}
         value={view.state}
-        onChange={(event, state) => setView({ state, page: 0, touched: [] })}
-      >
-        {["all", "unsure", "refused", "ready"].map((state) => (
-          <Tab
-            key={state}
-            value={state}
-            label={`${STATES[state]?.label ?? "All"} (${inState(state).length})`}
-          />
-        ))}
-      </Tabs>
+        onChange={(state) => setView({ state, touched: [] })}
+      />
       <Table aria-label="Preview" sx={{ "& td": { py: 1.5 } }}>
         <TableHead>
           <TableRow>
@@ -53,7 +44,7 @@ export function DropPreview({ rows, booked, dropped }) {
           </TableRow>
         </TableHead>
         <TableBody>
-          {listed.slice(page * PER_PAGE, (page + 1) * PER_PAGE).map((row) => (
+          {shown.map((row) => (
             <DropRow
               key={row.key}
               row={row}
@@ -64,14 +55,7 @@ export function DropPreview({ rows, booked, dropped }) {
           ))}
         </TableBody>
       </Table>
-      <TablePagination
-        component="div"
-        count={listed.length}
-        page={page}
-        rowsPerPage={PER_PAGE}
-        rowsPerPageOptions={[]}
-        onPageChange={(event, next) => setView({ ...view, page: next })}
-      />
+      {pager}
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import {
   FormControlLabel,
   IconButton,
   Link,
-  MenuItem,
   TableCell,
   TableRow,
   TextField,
@@ -14,6 +13,7 @@ import {
 } from "@mui/material";
 import { unitLabel } from "@portal/domain/homes";
 import { StatusChip } from "../../kit/fields.jsx";
+import { Picker } from "../../kit/pickers.jsx";
 import { paperLabels } from "./papers.js";
 
 export const STATES = {
@@ -27,21 +27,7 @@ const PLAIN = { size: "small", margin: "none", fullWidth: true };
 const firstMatches = createFilterOptions({ limit: 50 });
 const nameOf = (unit) => `${unitLabel(unit)} · ${unit.ownerNames.join(", ")}`;
 
-export const PaperSelect = ({ value, onChange, ...rest }) => (
-  <TextField
-    select
-    value={value ?? ""}
-    onChange={({ target }) => onChange(target.value)}
-    {...PLAIN}
-    {...rest}
-  >
-    {Object.entries(paperLabels()).map(([name, label]) => (
-      <MenuItem key={name} value={name}>
-        {label}
-      </MenuItem>
-    ))}
-  </TextField>
-);
+export const PaperSelect = (props) => <Picker labels={paperLabels()} {...PLAIN} {...props} />;
 
 function Choices({ row, booked, onChange }) {
   const likely = row.candidates.filter((unit) => unit.bookingId);

@@ -1,4 +1,3 @@
-import { Typography } from "@mui/material";
 import {
   bookingDocumentInput,
   replacementInput,
@@ -10,14 +9,14 @@ import { TextInput, useRecordContext } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { ChoiceInput, RecordInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
+import { Note } from "../../kit/text.jsx";
 import { UploadsInput } from "../../kit/UploadsInput.jsx";
 import { paperLabels } from "./papers.js";
 
 const fileInput = (
   <UploadsInput source="fileUrl" kind="document" single label="PDF or scan, up to 25 MB" />
 );
-
-const Note = (props) => <Typography color="textSecondary" sx={{ mb: 1 }} {...props} />;
 
 function PaperInputs({ papers }) {
   const [paper, projectId] = useWatch({ name: ["paper", "projectId"] });
@@ -87,7 +86,7 @@ export function DocumentActions() {
   if (document.withdrawnAt || document.dueId) return null;
   const name = `“${document.title}” (${audienceOf(document)})`;
   return (
-    <span style={{ whiteSpace: "nowrap" }}>
+    <RowActions>
       <ActionButton
         label="Replace"
         route="POST /staff/documents/:id/replace"
@@ -113,6 +112,6 @@ export function DocumentActions() {
         </Note>
         <TextInput source="reason" autoFocus helperText="Only staff see this" />
       </ActionButton>
-    </span>
+    </RowActions>
   );
 }

@@ -5,7 +5,9 @@ import { TopToolbar, useGetList, useRecordContext } from "react-admin";
 import { Link as RouterLink } from "react-router-dom";
 import { DayField, InstantField, NamesField, StatusChip } from "../../kit/fields.jsx";
 import { ChoiceInput, projectFilter } from "../../kit/inputs.jsx";
+import { BookingLink } from "../../kit/links.jsx";
 import { Col, NestedTable, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { AddToBooking, AddToProject, audienceOf, DocumentActions } from "./actions.jsx";
 import { paperLabels } from "./papers.js";
 
@@ -35,14 +37,7 @@ function stateCell({ bookingId, withdrawnAt, withdrawalReason, openedAt }) {
       <StatusChip label={openedAt ? "Opened" : "Not opened"} tone={openedAt ? "good" : "neutral"} />
     );
   }
-  return (
-    <>
-      <StatusChip label="Withdrawn" tone="bad" />
-      <Typography variant="caption" component="p">
-        {withdrawalReason}
-      </Typography>
-    </>
-  );
+  return <Lines first={<StatusChip label="Withdrawn" tone="bad" />} second={withdrawalReason} />;
 }
 
 const columns = (
@@ -51,7 +46,7 @@ const columns = (
     <Col source="unitLabel" label="Shown to" render={audienceOf} />
     <Col source="uploadedAt" label="Added" field={InstantField} />
     <Col label="State" render={stateCell} />
-    <Col label="Actions" field={DocumentActions} />
+    <Col label="Actions" align="right" field={DocumentActions} />
   </>
 );
 
@@ -66,7 +61,7 @@ const paperFilter = (papers) => (
 );
 
 const dropButton = (
-  <Button component={RouterLink} to="/document-drop" size="small" variant="contained">
+  <Button component={RouterLink} to="/document-drop" variant="contained">
     Drop many files
   </Button>
 );
@@ -107,9 +102,9 @@ const MissingPapers = ({ booking }) => (
 );
 
 const unitLink = ({ id, unitLabel }) => (
-  <Link component={RouterLink} to={`/bookings/${id}/show/documents`} noWrap>
+  <BookingLink id={id} tab="documents">
     {unitLabel}
-  </Link>
+  </BookingLink>
 );
 
 export const missingList = (

@@ -35,7 +35,7 @@ export default {
   resources: [
     {
       name: "enquiries",
-      menu: { group: "Homes", order: 90, label: "Contact form", icon: Mail },
+      menu: { group: "Inbox", order: 20, label: "Contact form", icon: Mail },
       list,
     },
   ],

@@ -1,5 +1,6 @@
-import { Box, MenuItem, Stack, TextField } from "@mui/material";
+import { Box, Stack, TextField } from "@mui/material";
 import { readingChoices } from "@portal/domain/imports";
+import { Picker } from "../../kit/pickers.jsx";
 import { Section } from "./Section.jsx";
 
 const UNREAD = "unread";
@@ -12,6 +13,10 @@ const GRID = {
 /** The sheet, the row of titles and the field of each column, as recognised and open to change. */
 export function ColumnChoices({ preview, choices, onChange, disabled }) {
   const { sheets, sheet, headerRow, columns, fields } = preview;
+  const fieldLabels = {
+    [UNREAD]: "Not read",
+    ...Object.fromEntries(fields.map(({ name, label }) => [name, label])),
+  };
 
   function assign(letter, field) {
     // The column that had this field gives it up.
@@ -33,21 +38,15 @@ export function ColumnChoices({ preview, choices, onChange, disabled }) {
     <Section title="Columns">
       <Stack direction="row" spacing={1.5} sx={{ py: 1 }}>
         {sheets.length > 1 && (
-          <TextField
-            select
+          <Picker
             label="Sheet"
-            value={sheet ?? ""}
+            labels={Object.fromEntries(sheets.map((name) => [name, name]))}
+            value={sheet}
             error={sheet === null}
             disabled={disabled}
-            onChange={({ target }) => onChange({ sheet: target.value })}
+            onChange={(name) => onChange({ sheet: name })}
             sx={{ width: 240 }}
-          >
-            {sheets.map((name) => (
-              <MenuItem key={name} value={name}>
-                {name}
-              </MenuItem>
-            ))}
-          </TextField>
+          />
         )}
         <TextField
           key={headerRow}
@@ -62,28 +61,21 @@ export function ColumnChoices({ preview, choices, onChange, disabled }) {
       </Stack>
       <Box sx={GRID}>
         {columns.map(({ letter, title, example, field }) => (
-          <TextField
+          <Picker
             key={letter}
-            select
+            labels={fieldLabels}
             label={`${letter}: ${title || "No title"}`}
             value={field ?? UNREAD}
             helperText={example || "Empty"}
             disabled={disabled}
-            onChange={({ target }) => assign(letter, target.value === UNREAD ? null : target.value)}
+            onChange={(name) => assign(letter, name === UNREAD ? null : name)}
             slotProps={{
               formHelperText: {
                 sx: { overflow: "hidden", whiteSpace: "nowrap", textOverflow: "ellipsis" },
               },
               input: { sx: field ? {} : { color: "text.secondary", fontStyle: "italic" } },
             }}
-          >
-            <MenuItem value={UNREAD}>Not read</MenuItem>
-            {fields.map(({ name, label }) => (
-              <MenuItem key={name} value={name}>
-                {label}
-              </MenuItem>
-            ))}
-          </TextField>
+          />
         ))}
       </Box>
     </Section>

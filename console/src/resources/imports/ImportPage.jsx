@@ -1,21 +1,13 @@
-import {
-  Alert,
-  Autocomplete,
-  Card,
-  Link,
-  Stack,
-  Tab,
-  Tabs,
-  TextField,
-  Typography,
-} from "@mui/material";
+import { Alert, Card, Link, Stack, Typography } from "@mui/material";
 import { counted, IMPORT_KINDS, SHEET_LIMITS } from "@portal/domain/imports";
 import { megabytes } from "@portal/domain/uploads";
 import { useState } from "react";
-import { Title, useGetList } from "react-admin";
+import { Title } from "react-admin";
 import { useSearchParams } from "react-router-dom";
 import { DropZone } from "../../kit/DropZone.jsx";
 import { useCanCall } from "../../kit/hooks.js";
+import { ViewTabs } from "../../kit/layout.jsx";
+import { ProjectPicker, useProjects } from "../../kit/pickers.jsx";
 import { Review } from "./Review.jsx";
 
 const ABOUT = {
@@ -69,42 +61,31 @@ function FileStep({ kind, project }) {
 export function ImportPage() {
   const canCall = useCanCall();
   const [params, setParams] = useSearchParams();
-  const [chosen, setChosen] = useState(null);
-  const { data: projects = [] } = useGetList("projects", {
-    pagination: { page: 1, perPage: 1000 },
-  });
+  const [chosenId, setChosenId] = useState(null);
+  const projects = useProjects().data?.items ?? [];
   const kinds = Object.keys(IMPORT_KINDS).filter((name) => canCall(`POST /staff/imports/${name}`));
   const kind = kinds.find((name) => name === params.get("kind")) ?? kinds[0];
-  const project = chosen ?? (projects.length === 1 ? projects[0] : null);
+  const project = projects.length === 1 ? projects[0] : projects.find(({ id }) => id === chosenId);
   if (!kind) return null;
 
   return (
     <Card sx={{ mt: 2 }}>
       <Title title="Import a file" />
-      <Tabs
+      <ViewTabs
+        labels={Object.fromEntries(kinds.map((name) => [name, IMPORT_KINDS[name].label]))}
         value={kind}
-        variant="scrollable"
-        onChange={(event, name) => setParams({ kind: name })}
-        sx={{ borderBottom: 1, borderColor: "divider" }}
-      >
-        {kinds.map((name) => (
-          <Tab key={name} value={name} label={IMPORT_KINDS[name].label} />
-        ))}
-      </Tabs>
+        onChange={(name) => setParams({ kind: name })}
+      />
       <Stack spacing={2.5} sx={{ p: 3 }}>
         <Typography color="textSecondary">
           {ABOUT[kind]} Excel or CSV, up to {LIMITS}.{" "}
           <Link href={`/staff/imports/${kind}/template`}>Download a template</Link> with made-up
           rows.
         </Typography>
-        <Autocomplete
-          options={projects}
-          value={project}
-          getOptionLabel={({ name }) => name}
-          isOptionEqualToValue={(a, b) => a.id === b.id}
-          noOptionsText="No such project. Create it under Projects"
-          onChange={(event, value) => setChosen(value)}
-          renderInput={(input) => <TextField {...input} label="Project" />}
+        <ProjectPicker
+          value={project?.id}
+          onChange={setChosenId}
+          helperText={projects.length === 0 && "Create one under Projects first"}
           sx={{ maxWidth: 360 }}
         />
         <FileStep key={kind} kind={kind} project={project} />

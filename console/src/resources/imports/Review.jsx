@@ -13,6 +13,7 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 import { useState } from "react";
 import { useGetIdentity } from "react-admin";
 import { Link } from "react-router-dom";
+import { listPath } from "../../kit/links.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
 import { ColumnChoices } from "./ColumnChoices.jsx";
 import { FindingsTable, RowsTable } from "./previewTables.jsx";
@@ -22,10 +23,7 @@ import { Section } from "./Section.jsx";
 const NEXT = {
   bookings: ["See the bookings", "/bookings"],
   payments: ["See the receipts", "/receipts"],
-  statement: [
-    "Review the matches",
-    `/bank-credits?${new URLSearchParams({ filter: '{"status":"sure"}' })}`,
-  ],
+  statement: ["Review the matches", listPath("bank-credits", { status: "sure" })],
   bills: ["See the bills", "/bills"],
 };
 

@@ -1,65 +1,21 @@
-import {
-  Table,
-  TableBody,
-  TableCell,
-  TableContainer,
-  TableHead,
-  TablePagination,
-  TableRow,
-} from "@mui/material";
 import { counted } from "@portal/domain/imports";
-import { useState } from "react";
 import { StatusChip } from "../../kit/fields.jsx";
+import { PlainTable } from "../../kit/PlainTable.jsx";
 import { Section } from "./Section.jsx";
 
 const PER_PAGE = 10;
 
 const isAmount = (cell) => typeof cell === "string" && /^₹[\d,.]+$/.test(cell);
 
+/** `rows` are lists of cells, the first being the row's number in the file. */
 function PagedTable({ label, headings, rows }) {
-  const [wanted, setPage] = useState(0);
-  const page = Math.min(wanted, Math.ceil(rows.length / PER_PAGE) - 1);
-  const alignOf = (column) => (isAmount(rows[0][column]) ? "right" : "left");
-  return (
-    <TableContainer>
-      <Table size="small" aria-label={label}>
-        <TableHead>
-          <TableRow>
-            {headings.map((heading, column) => (
-              <TableCell
-                key={heading}
-                align={alignOf(column)}
-                width={column === 0 ? 72 : undefined}
-              >
-                {heading}
-              </TableCell>
-            ))}
-          </TableRow>
-        </TableHead>
-        <TableBody>
-          {rows.slice(page * PER_PAGE, (page + 1) * PER_PAGE).map((cells, at) => (
-            <TableRow key={at}>
-              {cells.map((cell, column) => (
-                <TableCell key={column} align={alignOf(column)} sx={{ whiteSpace: "pre-line" }}>
-                  {cell}
-                </TableCell>
-              ))}
-            </TableRow>
-          ))}
-        </TableBody>
-      </Table>
-      {rows.length > PER_PAGE && (
-        <TablePagination
-          component="div"
-          count={rows.length}
-          page={page}
-          rowsPerPage={PER_PAGE}
-          rowsPerPageOptions={[]}
-          onPageChange={(event, next) => setPage(next)}
-        />
-      )}
-    </TableContainer>
-  );
+  const columns = headings.map((title, at) => ({
+    title,
+    cell: (cells) => cells[at],
+    align: isAmount(rows[0][at]) ? "right" : "left",
+    sx: at === 0 ? { width: 72 } : undefined,
+  }));
+  return <PlainTable label={label} columns={columns} rows={rows} perPage={PER_PAGE} />;
 }
 
 export function FindingsTable({ label, findings, count }) {

@@ -1,8 +1,8 @@
-import { MenuItem, TextField } from "@mui/material";
 import { isTied } from "@portal/domain/bookings";
 import { TextInput } from "react-admin";
 import { useFormContext, useWatch } from "react-hook-form";
 import { DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { Picker } from "../../kit/pickers.jsx";
 import { STEP_LABELS } from "./ScheduleTable.jsx";
 
 const FIXED = "fixed";
@@ -17,7 +17,7 @@ function TieInput({ milestones, before }) {
     ...Object.fromEntries(milestones.map(({ id, title }) => [id, `Milestone: ${title}`])),
   };
 
-  function choose({ target: { value } }) {
+  function choose(value) {
     setValue("step", value in STEP_LABELS ? value : null);
     setValue("milestoneId", value === FIXED || value in STEP_LABELS ? null : value);
     setValue("dueDate", null);
@@ -25,19 +25,13 @@ function TieInput({ milestones, before }) {
 
   return (
     <>
-      <TextField
-        select
+      <Picker
         label="Tied to"
+        labels={choices}
         value={tie}
         onChange={choose}
         helperText={tie === FIXED ? " " : "It gets its due date when its demand is raised"}
-      >
-        {Object.entries(choices).map(([value, label]) => (
-          <MenuItem key={value} value={value}>
-            {label}
-          </MenuItem>
-        ))}
-      </TextField>
+      />
       {tie === FIXED && <DayInput source="dueDate" />}
     </>
   );

@@ -6,10 +6,12 @@ import { ActionButton } from "../../kit/ActionButton.jsx";
 import { StatusChip } from "../../kit/fields.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { RecordInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { moneyColumn } from "../../kit/PlainTable.jsx";
 import { SchedulePreview } from "../plans/SchedulePreview.jsx";
 import { InstalmentInputs } from "./InstalmentInputs.jsx";
-import { amountColumn, ScheduleTable } from "./ScheduleTable.jsx";
+import { ScheduleTable } from "./ScheduleTable.jsx";
 
 const statusOf = ({ status, isOverdue }) =>
   status === "partPaid" && isOverdue ? (
@@ -19,14 +21,14 @@ const statusOf = ({ status, isOverdue }) =>
   );
 
 const PAYMENT_COLUMNS = [
-  amountColumn("Paid", (item) => item.paidAmount),
-  amountColumn("Outstanding", (item) => item.outstanding),
+  moneyColumn("Paid", (item) => item.paidAmount),
+  moneyColumn("Outstanding", (item) => item.outstanding),
   { title: "Status", cell: statusOf },
 ];
 
-const RowActions = ({ instalment, milestones }) => (
+const InstalmentActions = ({ instalment, milestones }) => (
   <RecordContextProvider value={instalment}>
-    <Stack direction="row">
+    <RowActions>
       <ActionButton
         label="Edit"
         title="Edit instalment"
@@ -48,7 +50,7 @@ const RowActions = ({ instalment, milestones }) => (
           <p>Remove “{instalment.label}” from the schedule?</p>
         </ActionButton>
       )}
-    </Stack>
+    </RowActions>
   </RecordContextProvider>
 );
 
@@ -94,7 +96,8 @@ export function Schedule() {
   const isLive = !booking.endedAt;
   const actionColumn = ({ milestones }) => ({
     title: "Actions",
-    cell: (instalment) => <RowActions instalment={instalment} milestones={milestones} />,
+    align: "right",
+    cell: (instalment) => <InstalmentActions instalment={instalment} milestones={milestones} />,
   });
   return (
     <Loaded query={query}>

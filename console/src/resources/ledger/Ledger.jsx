@@ -1,25 +1,20 @@
 import Download from "@mui/icons-material/FileDownloadOutlined";
-import { Box, Button, Link, ToggleButton, ToggleButtonGroup, Typography } from "@mui/material";
+import { Box, Button, Link, ToggleButton, ToggleButtonGroup } from "@mui/material";
 import { dayLabel } from "@portal/domain/dates";
-import { rupees } from "@portal/domain/money";
 import { useState } from "react";
 import { useRecordContext } from "react-admin";
 import { queryString } from "../../api.js";
+import { Figures } from "../../kit/FactRow.jsx";
 import { StatusChip } from "../../kit/fields.jsx";
 import { useApi } from "../../kit/hooks.js";
+import { Controls } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { PeriodPicker } from "../../kit/pickers.jsx";
+import { moneyColumn, PlainTable } from "../../kit/PlainTable.jsx";
+import { Lines } from "../../kit/text.jsx";
+import { KIND_LABELS } from "./accountKinds.js";
 import { RefundButton, ReverseButton } from "./corrections.jsx";
-import { Controls, Figures, FigureTable, KIND_LABELS, PeriodBoxes } from "./parts.jsx";
 import { RecordPaymentButton } from "./RecordPaymentButton.jsx";
-
-const particulars = ({ label, detail }) => (
-  <>
-    {label}
-    <Typography variant="caption" component="div" color="textSecondary">
-      {detail}
-    </Typography>
-  </>
-);
 
 const numberOf = ({ number, fileUrl }) =>
   fileUrl ? (
@@ -36,17 +31,16 @@ function actionOf({ type, isReversed, paymentId, number, credit }) {
   return <ReverseButton paymentId={paymentId} number={number} amount={credit} />;
 }
 
+const UNBROKEN = { whiteSpace: "nowrap" };
+
 const COLUMNS = [
-  {
-    title: "Date",
-    value: ({ day }) => <Box sx={{ whiteSpace: "nowrap" }}>{day && dayLabel(day)}</Box>,
-  },
-  { title: "Particulars", value: particulars },
-  { title: "Number", value: numberOf },
-  { title: "Charged", value: (row) => row.debit, isMoney: true },
-  { title: "Received", value: (row) => row.credit, isMoney: true },
-  { title: "Balance", value: (row) => rupees(row.balance), align: "right" },
-  { title: "Actions", value: actionOf, align: "right" },
+  { title: "Date", cell: ({ day }) => day && dayLabel(day), sx: UNBROKEN },
+  { title: "Particulars", cell: ({ label, detail }) => <Lines first={label} second={detail} /> },
+  { title: "Number", cell: numberOf, sx: UNBROKEN },
+  moneyColumn("Charged", (row) => row.debit, ""),
+  moneyColumn("Received", (row) => row.credit, ""),
+  moneyColumn("Balance", (row) => row.balance),
+  { title: "Actions", cell: actionOf, align: "right" },
 ];
 
 const rowsOf = ({ from, to, opening, entries, closing, upcoming }) => [
@@ -57,7 +51,7 @@ const rowsOf = ({ from, to, opening, entries, closing, upcoming }) => [
 ];
 
 export function Ledger() {
-  const { id: bookingId } = useRecordContext();
+  const { id: bookingId, endedAt } = useRecordContext();
   const [kind, setKind] = useState("instalment");
   const [period, setPeriod] = useState({});
   const [url, params] = [`/staff/bookings/${bookingId}/statement`, { kind, ...period }];
@@ -78,7 +72,7 @@ export function Ledger() {
             </ToggleButton>
           ))}
         </ToggleButtonGroup>
-        <PeriodBoxes period={period} onChange={setPeriod} />
+        <PeriodPicker period={period} onChange={setPeriod} />
         {["PDF", "CSV"].map((format) => (
           <Button
             key={format}
@@ -91,23 +85,26 @@ export function Ledger() {
             {format}
           </Button>
         ))}
-        <Box sx={{ flex: 1 }} />
-        <RefundButton bookingId={bookingId} kind={kind} />
-        <RecordPaymentButton bookingId={bookingId} kind={kind} />
       </Controls>
       <Loaded query={query}>
         {({ summary: { total, paid, outstanding, overdue, credit }, ...statement }) => (
           <>
-            <Figures
-              figures={{
-                Total: total,
-                Paid: paid,
-                Outstanding: outstanding,
-                Overdue: overdue,
-                Credit: credit,
-              }}
-            />
-            <FigureTable label="Ledger" columns={COLUMNS} rows={rowsOf(statement)} />
+            <Controls>
+              <Figures
+                figures={{
+                  Total: total,
+                  Paid: paid,
+                  ...(endedAt
+                    ? { "Left unpaid": outstanding }
+                    : { Outstanding: outstanding, Overdue: overdue }),
+                  Credit: credit,
+                }}
+              />
+              <Box sx={{ flex: 1 }} />
+              <RefundButton bookingId={bookingId} kind={kind} />
+              <RecordPaymentButton bookingId={bookingId} kind={kind} />
+            </Controls>
+            <PlainTable label="Ledger" columns={COLUMNS} rows={rowsOf(statement)} />
           </>
         )}
       </Loaded>

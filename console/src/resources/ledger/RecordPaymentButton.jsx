@@ -5,10 +5,13 @@ import { useEffect, useRef } from "react";
 import { SelectInput, TextInput } from "react-admin";
 import { useFormContext, useWatch } from "react-hook-form";
 import { ActionButton } from "../../kit/ActionButton.jsx";
+import { labelsOf } from "../../kit/fields.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { ChoiceInput, DayInput, RecordInput, RupeeInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
+import { today } from "../../kit/today.js";
+import { KIND_LABELS } from "./accountKinds.js";
 import { AllocationPreview } from "./AllocationPreview.jsx";
-import { KIND_LABELS, SideBySide, today } from "./parts.jsx";
 import { useRequestKey } from "./useRequestKey.js";
 
 const REFERENCE_LABELS = { cheque: "Cheque number", cash: "Voucher number (optional)" };
@@ -49,11 +52,7 @@ function Inputs({ picksBooking }) {
       )}
       <SideBySide>
         <RupeeInput source="amount" autoFocus={!picksBooking} />
-        <ChoiceInput
-          source="method"
-          values={Object.fromEntries(methods.map((name) => [name, METHOD_LABELS[name]]))}
-          isRequired
-        />
+        <ChoiceInput source="method" values={labelsOf(methods, METHOD_LABELS)} isRequired />
         <TextInput
           source="bankReference"
           label={REFERENCE_LABELS[method] ?? "Bank reference (UTR)"}

@@ -1,11 +1,12 @@
-import { Typography } from "@mui/material";
 import { refundInput, reversalInput } from "@portal/domain/accounts";
 import { rupees } from "@portal/domain/money";
 import { RecordContextProvider, TextInput } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { DayInput, RupeeInput } from "../../kit/inputs.jsx";
-import { SideBySide, today } from "./parts.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
+import { Note } from "../../kit/text.jsx";
+import { today } from "../../kit/today.js";
 import { useRequestKey } from "./useRequestKey.js";
 
 const reason = (props) => (
@@ -23,10 +24,10 @@ export const ReverseButton = ({ paymentId, number, amount }) => (
       schema={reversalInput}
       done={(reversal) => `Reversal ${reversal.number} recorded`}
     >
-      <Typography sx={{ mb: 1 }}>
+      <Note>
         The receipt keeps its number and shows as reversed. What it paid falls due again, from the
         original date. This cannot be undone.
-      </Typography>
+      </Note>
       {reason({ autoFocus: true })}
     </ActionButton>
   </RecordContextProvider>
@@ -47,9 +48,7 @@ export function RefundButton({ bookingId, kind }) {
       done={(refund) => `Refund ${refund.number} recorded`}
       {...renewing}
     >
-      <Typography sx={{ mb: 1 }}>
-        Send the money from the bank first, then record it here. This cannot be undone.
-      </Typography>
+      <Note>Send the money from the bank first, then record it here. This cannot be undone.</Note>
       <SideBySide>
         <RupeeInput source="amount" helperText={`Up to ${rupees(refundable)}`} />
         <DayInput source="paidOn" label="Date paid" />

@@ -1,9 +1,10 @@
+import { Stack } from "@mui/material";
 import { memberInput } from "@portal/domain/bookings";
 import { customerInput } from "@portal/domain/homes";
-import { Stack } from "@mui/material";
-import { RecordContextProvider, TextInput, useGetIdentity } from "react-admin";
+import { RecordContextProvider, TextInput, useGetIdentity, useGetList } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { PhoneField, StatusField } from "../../kit/fields.jsx";
+import { RowActions } from "../../kit/layout.jsx";
 import { Col, NestedTable } from "../../kit/RecordTable.jsx";
 import { PersonInputs } from "../customers/PersonInputs.jsx";
 
@@ -31,6 +32,7 @@ const ChangeNumberButton = ({ member: { userId, name, email } }) => (
   <RecordContextProvider value={{ id: userId }}>
     <ActionButton
       label="Change number"
+      title={`Change the number of ${name}`}
       route="PUT /staff/customers/:id"
       schema={customerInput}
       defaults={{ name, email }}
@@ -48,6 +50,7 @@ const ChangeNumberButton = ({ member: { userId, name, email } }) => (
 const RemoveButton = ({ member }) => (
   <ActionButton
     label="Remove"
+    title={`Remove ${member.name}`}
     color="error"
     route="DELETE /staff/members/:id"
     done={`${member.name} no longer has access`}
@@ -66,12 +69,14 @@ export function People({ bookingId, isEnded }) {
     : identity?.role === "facility"
       ? ["occupant"]
       : ["owner", "occupant"];
+  const { total: ownerCount } = useGetList("members", { filter: { bookingId, relation: "owner" } });
+  const isRemovable = ({ relation }) => relation !== "owner" || ownerCount > 1;
   const actions = (member) =>
     relations.includes(member.relation) && (
-      <>
+      <RowActions>
         {member.phone && <ChangeNumberButton member={member} />}
-        <RemoveButton member={member} />
-      </>
+        {isRemovable(member) && <RemoveButton member={member} />}
+      </RowActions>
     );
   return (
     <>
@@ -92,7 +97,7 @@ export function People({ bookingId, isEnded }) {
         <Col source="relation" label="Role" field={StatusField} />
         <Col source="phone" label="Mobile number" field={PhoneField} />
         <Col source="email" />
-        {!isEnded && <Col label="Actions" render={actions} />}
+        {!isEnded && <Col label="Actions" align="right" render={actions} />}
       </NestedTable>
     </>
   );

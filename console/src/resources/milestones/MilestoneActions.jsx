@@ -1,15 +1,17 @@
-import { Button, Stack } from "@mui/material";
+import { Button } from "@mui/material";
 import {
   milestoneAllows,
   milestoneCompletion,
   milestoneDateMove,
 } from "@portal/domain/construction";
-import { dayInIndia, dayLabel } from "@portal/domain/dates";
+import { dayLabel } from "@portal/domain/dates";
 import { TextInput } from "react-admin";
 import { Link } from "react-router-dom";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { useCanCall } from "../../kit/hooks.js";
 import { DayInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
+import { today } from "../../kit/today.js";
 
 const route = (action) => `POST /staff/milestones/:id/${action}`;
 
@@ -18,7 +20,7 @@ export function MilestoneActions({ milestone }) {
   const allows = (action) => milestoneAllows(milestone, action);
   const canPost = useCanCall()("POST /staff/progress-updates");
   return (
-    <Stack direction="row" sx={{ flexWrap: "wrap" }}>
+    <RowActions>
       {canPost && (
         <Button
           size="small"
@@ -40,7 +42,7 @@ export function MilestoneActions({ milestone }) {
           label="Mark done"
           route={route("complete")}
           schema={milestoneCompletion}
-          defaults={{ actualDate: dayInIndia(new Date()) }}
+          defaults={{ actualDate: today() }}
           done="Milestone done. Raise its instalments under Demands"
         >
           <p>
@@ -75,6 +77,6 @@ export function MilestoneActions({ milestone }) {
           <p>Use this if “{title}” was marked done by mistake and no demands were raised for it.</p>
         </ActionButton>
       )}
-    </Stack>
+    </RowActions>
   );
 }

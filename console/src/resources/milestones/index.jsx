@@ -1,5 +1,5 @@
 import Flag from "@mui/icons-material/FlagOutlined";
-import { Stack, Typography } from "@mui/material";
+import { Typography } from "@mui/material";
 import { MILESTONE_STATUSES, milestoneInput, milestoneNaming } from "@portal/domain/construction";
 import { dayInIndia, dayLabel } from "@portal/domain/dates";
 import { NumberInput, TextInput, useGetOne, useRecordContext } from "react-admin";
@@ -10,6 +10,7 @@ import { formPages } from "../../kit/formPages.jsx";
 import { Heading } from "../../kit/Heading.jsx";
 import { ChoiceInput, DayInput, projectFilter, RecordInput } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { TowerInput } from "../../kit/TowerInput.jsx";
 import { MilestoneActions } from "./MilestoneActions.jsx";
 
@@ -25,14 +26,11 @@ const placeOf = ({ projectName, tower }) =>
   tower ? `${projectName}, tower ${tower}` : projectName;
 
 const planned = ({ plannedDate, dateChanges: [first] }) => (
-  <Stack sx={{ whiteSpace: "nowrap" }}>
-    {dayLabel(plannedDate)}
-    {first && (
-      <Typography variant="caption" color="textSecondary">
-        First {dayLabel(first.fromDate)}
-      </Typography>
-    )}
-  </Stack>
+  <Lines
+    first={dayLabel(plannedDate)}
+    second={first && `First ${dayLabel(first.fromDate)}`}
+    sx={{ whiteSpace: "nowrap" }}
+  />
 );
 
 function statusChip({ status, isLate }) {
@@ -48,12 +46,18 @@ const list = (
     empty="No milestones here."
   >
     <Col source="order" />
-    <Col source="title" />
-    <Col source="projectName" label="For" render={placeOf} />
+    <Col
+      source="title"
+      render={(milestone) => <Lines first={milestone.title} second={placeOf(milestone)} />}
+    />
     <Col source="plannedDate" label="Planned" render={planned} />
     <Col source="actualDate" label="Actual" field={DayField} />
     <Col source="status" render={statusChip} />
-    <Col label="Actions" render={(milestone) => <MilestoneActions milestone={milestone} />} />
+    <Col
+      label="Actions"
+      align="right"
+      render={(milestone) => <MilestoneActions milestone={milestone} />}
+    />
   </RecordTable>
 );
 

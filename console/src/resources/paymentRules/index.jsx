@@ -2,10 +2,10 @@ import Tune from "@mui/icons-material/TuneOutlined";
 import { Card, CardContent, List, ListItem, ListItemText } from "@mui/material";
 import { percentLabel, rupees } from "@portal/domain/money";
 import { paymentRulesInput } from "@portal/domain/payments";
-import { NumberInput, Title } from "react-admin";
+import { Title } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { useApi } from "../../kit/hooks.js";
-import { RupeeInput } from "../../kit/inputs.jsx";
+import { PercentInput, RupeeInput } from "../../kit/inputs.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
 
 const URL = "/staff/payment-rules";
@@ -38,14 +38,7 @@ function PaymentRules() {
         done="Payment rules saved"
       >
         <RupeeInput source="tdsThreshold" label="TDS applies from a price of" />
-        <NumberInput
-          source="tdsRate"
-          label="TDS rate (%)"
-          step={0.01}
-          helperText="0 switches TDS off"
-          format={(basisPoints) => (typeof basisPoints === "number" ? basisPoints / 100 : "")}
-          parse={(percent) => (percent === "" ? null : Math.round(percent * 100))}
-        />
+        <PercentInput source="tdsRate" label="TDS rate" helperText="0 switches TDS off" />
         <RupeeInput source="upiLimit" label="UPI limit" helperText="0 switches UPI off" />
       </ActionButton>
     </CardContent>
@@ -64,7 +57,7 @@ export default {
       path: "/payment-rules",
       component: PaymentRules,
       needs: `GET ${URL}`,
-      menu: { group: "Settings", order: 25, label: "Payment rules", icon: Tune },
+      menu: { group: "Settings", order: 20, label: "Payment rules", icon: Tune },
     },
   ],
 };

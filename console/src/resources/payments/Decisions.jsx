@@ -1,4 +1,4 @@
-import { Alert, Stack, Typography } from "@mui/material";
+import { Alert, Typography } from "@mui/material";
 import { rupees } from "@portal/domain/money";
 import {
   CLAIM_METHODS,
@@ -9,7 +9,10 @@ import {
 import { TextInput } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../kit/ActionButton.jsx";
+import { labelsOf } from "../../kit/fields.jsx";
 import { ChoiceInput, DayInput, RupeeInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
+import { Note } from "../../kit/text.jsx";
 import { BesideProof } from "./Proof.jsx";
 import { RejectButton } from "./RejectButton.jsx";
 
@@ -44,15 +47,12 @@ function ConfirmationInputs({ payment }) {
       <Typography>
         {payment.payerName}, {payment.unitLabel}, {payment.projectName}: {payment.targetLabel}
       </Typography>
-      <Typography color="textSecondary" variant="body2" sx={{ mb: 2 }}>
+      <Note>
         Find the credit in the statement first, and enter it as it appears there. Its remarks may
         say {payment.reference}. Confirming issues the receipt.
-      </Typography>
+      </Note>
       <RupeeInput source="amount" label="Amount received" />
-      <ChoiceInput
-        source="method"
-        values={Object.fromEntries(methods.map((method) => [method, METHOD_LABELS[method]]))}
-      />
+      <ChoiceInput source="method" values={labelsOf(methods, METHOD_LABELS)} />
       {typed.method !== "gateway" && <TextInput source="bankReference" />}
       <DayInput source="receivedOn" />
       {warningsOf(payment, typed).map((warning) => (
@@ -69,7 +69,7 @@ export function Decisions({ payment }) {
   const { status, stage, amount, bankReference, reference } = payment;
   const isPending = status === "pending";
   return (
-    <Stack direction="row" spacing={0.5} sx={{ whiteSpace: "nowrap" }}>
+    <RowActions>
       <ActionButton
         label={isPending ? "Confirm" : "It arrived"}
         title={`Confirm ${rupees(amount)}`}
@@ -105,6 +105,6 @@ export function Decisions({ payment }) {
           <p>Ask about checkout {payment.providerRef} now, and act on the answer.</p>
         </ActionButton>
       )}
-    </Stack>
+    </RowActions>
   );
 }

@@ -1,15 +1,16 @@
 import Payments from "@mui/icons-material/PaymentsOutlined";
-import { Stack } from "@mui/material";
 import { dayInIndia, dayLabel, timeLabel } from "@portal/domain/dates";
 import { METHOD_LABELS } from "@portal/domain/payments";
 import { TopToolbar } from "react-admin";
 import { FileLinkField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { ReverseButton } from "../ledger/corrections.jsx";
 import { RecordPaymentButton } from "../ledger/RecordPaymentButton.jsx";
-import { HomeLink, Lines } from "./cells.jsx";
 import { Decisions } from "./Decisions.jsx";
+import { HomeLink } from "./HomeLink.jsx";
 
 const TABS = {
   All: {},
@@ -37,21 +38,23 @@ function standing({ stage, isConfirming, failureReason, isReferenceShared }) {
 }
 
 const started = ({ createdAt }) => (
-  <span style={{ whiteSpace: "nowrap" }}>
-    <Lines first={dayLabel(dayInIndia(createdAt))} second={timeLabel(createdAt)} />
-  </span>
+  <Lines
+    first={dayLabel(dayInIndia(createdAt))}
+    second={timeLabel(createdAt)}
+    sx={{ whiteSpace: "nowrap" }}
+  />
 );
 
 function actions(payment) {
   const { id, status, stage, receiptNumber, amount } = payment;
   if (status !== "succeeded") return <Decisions payment={payment} />;
   return (
-    <Stack direction="row" spacing={1} sx={{ alignItems: "center", whiteSpace: "nowrap" }}>
+    <RowActions>
       <FileLinkField source="receiptUrl" text={receiptNumber} />
       {stage !== "reversed" && (
         <ReverseButton paymentId={id} number={receiptNumber} amount={amount} />
       )}
-    </Stack>
+    </RowActions>
   );
 }
 
@@ -71,14 +74,23 @@ const list = (
   >
     <Col source="createdAt" label="Started" render={started} />
     <Col label="Home" render={(payment) => <HomeLink record={payment} />} />
-    <Col label="For" render={(it) => <Lines first={it.targetLabel} second={it.reference} />} />
+    <Col
+      label="For"
+      render={(it) => <Lines first={it.targetLabel ?? "Oldest dues"} second={it.reference} />}
+    />
     <Col
       label="Method"
-      render={(it) => <Lines first={METHOD_LABELS[it.method]} second={it.bankReference} />}
+      render={(it) => (
+        <Lines
+          first={METHOD_LABELS[it.method]}
+          second={it.bankReference}
+          sx={{ maxWidth: 170, overflowWrap: "break-word" }}
+        />
+      )}
     />
     <Col source="amount" field={RupeeField} align="right" />
     <Col label="Status" render={standing} />
-    <Col label="Receipt or decision" render={actions} />
+    <Col label="Receipt or decision" align="right" render={actions} />
   </RecordTable>
 );
 

@@ -1,13 +1,13 @@
-import { Alert, Box, InputAdornment, TextField, Typography } from "@mui/material";
-import { dayInIndia } from "@portal/domain/dates";
-import { parseRupees, percentLabel, rupees, WHOLE } from "@portal/domain/money";
+import { Alert, Box } from "@mui/material";
+import { percentLabel, rupees, WHOLE } from "@portal/domain/money";
 import { advanceWarning, planInput, scheduleByPlan, totalShare } from "@portal/domain/plans";
-import { useState } from "react";
-import { ArrayInput, NumberInput, TextInput, useInput, useWrappedSource } from "react-admin";
+import { ArrayInput, NumberInput, TextInput, useWrappedSource } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { Heading } from "../../kit/Heading.jsx";
-import { ChoiceInput, DayInput, RupeeInput } from "../../kit/inputs.jsx";
-import { Rows } from "../bookings/inputs.jsx";
+import { ChoiceInput, DayInput, PercentInput, RupeeInput } from "../../kit/inputs.jsx";
+import { Rows } from "../../kit/Rows.jsx";
+import { Note } from "../../kit/text.jsx";
+import { today } from "../../kit/today.js";
 import { PlannedSchedule } from "./SchedulePreview.jsx";
 
 const EXAMPLE_TOTAL = 1_00_00_000_00;
@@ -19,30 +19,6 @@ const TIES = {
   agreement: "The agreement",
   possession: "Possession",
 };
-
-/** Typed as a percentage and held in basis points: hundredths, just as paise are of rupees. */
-function ShareInput() {
-  const { id, field, fieldState } = useInput({ source: "share" });
-  const [typed, setTyped] = useState(null);
-  return (
-    <TextField
-      id={id}
-      label="Percentage"
-      value={typed ?? (typeof field.value === "number" ? field.value / 100 : field.value)}
-      error={fieldState.invalid}
-      helperText={fieldState.error?.message}
-      onChange={({ target: { value } }) => (
-        setTyped(value),
-        field.onChange(parseRupees(value) ?? value)
-      )}
-      onBlur={() => (setTyped(null), field.onBlur())}
-      slotProps={{
-        input: { endAdornment: <InputAdornment position="end">%</InputAdornment> },
-        htmlInput: { inputMode: "decimal" },
-      }}
-    />
-  );
-}
 
 function PartInputs() {
   const tie = useWatch({ name: useWrappedSource("tie") });
@@ -56,14 +32,14 @@ function PartInputs() {
       }}
     >
       <TextInput source="label" label="Label" helperText={false} />
-      <ShareInput />
+      <PercentInput source="share" label="Percentage" helperText={false} />
       <RupeeInput source="amount" label="Or fixed sum" helperText={false} />
       <ChoiceInput
         source="tie"
         label="Tied to"
         values={TIES}
         helperText={false}
-        sx={{ minWidth: 0, mt: 1 }}
+        sx={{ minWidth: 0 }}
       />
       {tie === "booking" && <NumberInput source="days" label="Days" helperText={false} />}
       {tie === "date" && <DayInput source="date" label="Date" helperText={false} />}
@@ -76,7 +52,7 @@ function PartInputs() {
 
 function exampleOf(parts) {
   try {
-    const terms = { price: EXAMPLE_TOTAL, gstRate: 0, bookedOn: dayInIndia(Date.now()) };
+    const terms = { price: EXAMPLE_TOTAL, gstRate: 0, bookedOn: today() };
     const items = scheduleByPlan(parts, terms, (title) => title);
     return <PlannedSchedule items={items} warning={advanceWarning(items, EXAMPLE_TOTAL)} />;
   } catch (problem) {
@@ -108,11 +84,11 @@ function Example() {
 export const PlanInputs = () => (
   <>
     <TextInput source="name" sx={{ maxWidth: 480 }} />
-    <Typography color="textSecondary" sx={{ mb: 1 }}>
+    <Note>
       Fixed sums come off the price first, and the percentages share the rest. A milestone is found
       by its title in each booking’s own tower. Editing a plan does not change bookings already
       made.
-    </Typography>
+    </Note>
     <ArrayInput source="parts" label={false}>
       <Rows addLabel="Add a part">
         <PartInputs />

@@ -1,7 +1,6 @@
 import Checklist from "@mui/icons-material/ChecklistOutlined";
 import { percentLabel, rupees } from "@portal/domain/money";
 import { planInput } from "@portal/domain/plans";
-import { cloneElement } from "react";
 import { formPages } from "../../kit/formPages.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { PlanInputs } from "./PlanInputs.jsx";
@@ -24,17 +23,13 @@ const defaults = {
   ],
 };
 
-const { create, edit } = formPages({ schema: planInput, Inputs: PlanInputs, defaults });
-const widened = (page) => cloneElement(page, { sx: { maxWidth: 1100 } });
-
 export default {
   resources: [
     {
       name: "payment-plans",
       menu: { group: "Homes", order: 50, label: "Payment plans", icon: Checklist },
       list,
-      create: widened(create),
-      edit: widened(edit),
+      ...formPages({ schema: planInput, Inputs: PlanInputs, defaults, maxWidth: 1100 }),
     },
   ],
 };

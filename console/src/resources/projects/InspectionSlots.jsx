@@ -5,8 +5,9 @@ import { ActionButton } from "../../kit/ActionButton.jsx";
 import { InstantField, NamesField } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
 import { DayInput } from "../../kit/inputs.jsx";
+import { RowActions, SideBySide } from "../../kit/layout.jsx";
 import { Col, NestedTable } from "../../kit/RecordTable.jsx";
-import { SideBySide, today } from "../bookings/inputs.jsx";
+import { today } from "../../kit/today.js";
 
 const TIMES = Array.from({ length: 10 }, (_, hour) => `${String(hour + 9).padStart(2, "0")}:00`);
 const TIME_CHOICES = TIMES.map((id) => ({ id, name: timeLabel(instantInIndia(today(), id)) }));
@@ -20,7 +21,7 @@ const TABS = {
 const capacityInput = <NumberInput source="capacity" label="Homes in each slot" />;
 
 const actions = ({ capacity, units }) => (
-  <>
+  <RowActions>
     <ActionButton
       label="Edit"
       title="Edit slot"
@@ -44,7 +45,7 @@ const actions = ({ capacity, units }) => (
           : "Nobody has picked this slot."}
       </p>
     </ActionButton>
-  </>
+  </RowActions>
 );
 
 export const InspectionSlots = ({ project }) => (
@@ -86,7 +87,7 @@ export const InspectionSlots = ({ project }) => (
         render={({ units, capacity }) => `${units.length} of ${capacity}`}
       />
       <Col source="units" field={NamesField} disableSort />
-      <Col label="Actions" render={actions} />
+      <Col label="Actions" align="right" render={actions} />
     </NestedTable>
   </>
 );

@@ -4,18 +4,10 @@ import { TextInput } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { DayField, InstantField } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
-import { ChoiceInput, DayInput } from "../../kit/inputs.jsx";
+import { DayInput } from "../../kit/inputs.jsx";
 import { Col, NestedTable } from "../../kit/RecordTable.jsx";
+import { TowerInput } from "../../kit/TowerInput.jsx";
 import { UploadsInput } from "../../kit/UploadsInput.jsx";
-
-const towerInput = ({ towers }) => (
-  <ChoiceInput
-    source="tower"
-    values={Object.fromEntries(towers.map((tower) => [tower, `Tower ${tower}`]))}
-    emptyText="Every tower"
-    helperText="Leave empty for every tower"
-  />
-);
 
 const towerColumn = <Col source="tower" render={({ tower }) => tower ?? "Every tower"} />;
 
@@ -35,7 +27,7 @@ export const Forecasts = ({ project }) => (
           Owners who are waiting for possession are told at once. They see the date and your reason
           beside their agreement’s date, and neither can be edited later.
         </p>
-        {towerInput(project)}
+        <TowerInput towers={project.towers} />
         <DayInput source="expectedOn" label="Possession expected by" />
         <TextInput source="reason" multiline minRows={2} />
       </ActionButton>
@@ -80,7 +72,7 @@ export const Certificates = ({ project }) => (
         defaults={{ projectId: project.id }}
         done="Certificate recorded"
       >
-        {towerInput(project)}
+        <TowerInput towers={project.towers} />
         <DayInput source="issuedOn" />
         <TextInput source="number" label="Certificate number (optional)" />
         <UploadsInput
@@ -101,7 +93,7 @@ export const Certificates = ({ project }) => (
           Each home with a certificate and a registered agreement gets a possession letter dated
           today. Homes already offered are left alone.
         </p>
-        {towerInput(project)}
+        <TowerInput towers={project.towers} />
       </ActionButton>
     </Heading>
     <NestedTable
@@ -113,7 +105,7 @@ export const Certificates = ({ project }) => (
       {towerColumn}
       <Col source="issuedOn" field={DayField} />
       <Col source="number" />
-      <Col label="Actions" render={deleteCertificate} />
+      <Col label="Actions" align="right" render={deleteCertificate} />
     </NestedTable>
   </>
 );

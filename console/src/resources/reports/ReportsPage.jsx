@@ -1,58 +1,29 @@
 import Download from "@mui/icons-material/FileDownloadOutlined";
-import {
-  Box,
-  Button,
-  Card,
-  MenuItem,
-  Skeleton,
-  Tab,
-  Tabs,
-  TextField,
-  Typography,
-} from "@mui/material";
+import { Box, Button, Card, Skeleton, Typography } from "@mui/material";
 import { financialYearSpan } from "@portal/domain/receipts";
 import { lazy, Suspense, useState } from "react";
 import { Title } from "react-admin";
 import { queryString } from "../../api.js";
+import { Figures } from "../../kit/FactRow.jsx";
 import { useApi } from "../../kit/hooks.js";
+import { Controls, ViewTabs } from "../../kit/layout.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
-import {
-  Controls,
-  Figures,
-  FigureTable,
-  KIND_LABELS,
-  PeriodBoxes,
-  today,
-} from "../ledger/parts.jsx";
+import { PeriodPicker, Picker, ProjectPicker } from "../../kit/pickers.jsx";
+import { PlainTable } from "../../kit/PlainTable.jsx";
+import { Nothing } from "../../kit/text.jsx";
+import { today } from "../../kit/today.js";
+import { KIND_LABELS } from "../ledger/accountKinds.js";
 import { REPORTS } from "./reports.jsx";
 
 const MoneyBars = lazy(() => import("./MoneyBars.jsx"));
 
-const Picker = ({ options, onChange, ...rest }) => (
-  <TextField
-    select
-    fullWidth={false}
-    sx={{ minWidth: 180 }}
-    onChange={(event) => onChange(event.target.value)}
-    slotProps={{ inputLabel: { shrink: true }, select: { displayEmpty: true } }}
-    {...rest}
-  >
-    {options.map(([value, label]) => (
-      <MenuItem key={value} value={value}>
-        {label}
-      </MenuItem>
-    ))}
-  </TextField>
+const REPORT_LABELS = Object.fromEntries(
+  Object.entries(REPORTS).map(([name, { label }]) => [name, label]),
 );
+const COMPACT = { fullWidth: false, sx: { minWidth: 180, maxWidth: 280 } };
 
 function Report({ report: { label, layOut, empty }, answer }) {
-  if (answer.items.length === 0) {
-    return (
-      <Typography color="textSecondary" sx={{ p: 6, textAlign: "center" }}>
-        {empty}
-      </Typography>
-    );
-  }
+  if (answer.items.length === 0) return <Nothing>{empty}</Nothing>;
   const { figures, bars, table, note } = layOut(answer);
   return (
     <>
@@ -63,7 +34,7 @@ function Report({ report: { label, layOut, empty }, answer }) {
       <Typography variant="body2" color="textSecondary" sx={{ my: 2 }}>
         {note}
       </Typography>
-      <FigureTable label={label} {...table} />
+      <PlainTable label={label} {...table} />
     </>
   );
 }
@@ -73,7 +44,6 @@ export function ReportsPage() {
   const [projectId, setProjectId] = useState("");
   const [kind, setKind] = useState("instalment");
   const [period, setPeriod] = useState(() => financialYearSpan(today()));
-  const projects = useApi("/staff/projects", { perPage: 1000 }).data?.items ?? [];
   const report = REPORTS[name];
   const [url, params] = [
     `/staff/reports/${name}`,
@@ -84,29 +54,23 @@ export function ReportsPage() {
   return (
     <Card sx={{ mt: 2 }}>
       <Title title="Reports" />
-      <Tabs value={name} variant="scrollable" onChange={(event, chosen) => setName(chosen)}>
-        {Object.entries(REPORTS).map(([value, { label }]) => (
-          <Tab key={value} value={value} label={label} />
-        ))}
-      </Tabs>
-      <Box sx={{ p: 2.5, borderTop: 1, borderColor: "divider" }}>
+      <ViewTabs labels={REPORT_LABELS} value={name} onChange={setName} />
+      <Box sx={{ p: 2.5 }}>
         <Controls>
-          <Picker
-            label="Project"
+          <ProjectPicker
+            noneLabel="All projects"
             value={projectId}
             onChange={setProjectId}
-            options={[
-              ["", "All projects"],
-              ...projects.map((project) => [project.id, project.name]),
-            ]}
+            {...COMPACT}
           />
           <Picker
             label="Account"
+            labels={KIND_LABELS}
             value={kind}
             onChange={setKind}
-            options={Object.entries(KIND_LABELS)}
+            {...COMPACT}
           />
-          {!report.isOfToday && <PeriodBoxes period={period} onChange={setPeriod} />}
+          {!report.isOfToday && <PeriodPicker period={period} onChange={setPeriod} />}
           <Button
             variant="outlined"
             startIcon={<Download />}

@@ -1,15 +1,29 @@
 // How each report's answer becomes figures, bars and a table.
-import { Link } from "@mui/material";
 import { ARREARS_AGES } from "@portal/domain/accounts";
-import { dayLabel, monthLabel } from "@portal/domain/dates";
+import { dayLabel, daysAfter, monthLabel } from "@portal/domain/dates";
 import { sumOf } from "@portal/domain/money";
 import { METHOD_LABELS } from "@portal/domain/payments";
+import { BookingLink } from "../../kit/links.jsx";
+import { moneyColumn } from "../../kit/PlainTable.jsx";
 
-const money = (title, value) => ({ title, value, isMoney: true });
-const monthColumn = { title: "Month", value: (row) => row.name };
-const byMonth = (items) => items.map((row) => ({ ...row, name: monthLabel(row.month) }));
+const money = (title, amountOf) => moneyColumn(title, amountOf, "");
+const monthColumn = { title: "Month", cell: (row) => row.name, sx: { whiteSpace: "nowrap" } };
 const totalsOf = (items, columns) =>
-  Object.fromEntries(columns.map(({ title, value }) => [title, sumOf(items, value)]));
+  Object.fromEntries(columns.map(({ title, amountOf }) => [title, sumOf(items, amountOf)]));
+
+/** Every month from the first to the last, so that one with no money shows as a gap. */
+function byMonth(items) {
+  const rows = [];
+  const monthAfter = (month) => daysAfter(`${month}-28`, 4).slice(0, 7);
+  for (let { month } = items[0]; month <= items.at(-1).month; month = monthAfter(month)) {
+    rows.push({
+      byMethod: {},
+      ...items.find((row) => row.month === month),
+      name: monthLabel(month),
+    });
+  }
+  return rows;
+}
 
 function collections({ items }) {
   const series = Object.entries(METHOD_LABELS)
@@ -23,22 +37,29 @@ function collections({ items }) {
   const rows = byMonth(items);
   return {
     figures: totalsOf(items, sums),
-    bars: { rows, series },
+    bars: {
+      rows,
+      series: series.toSorted((a, b) => sumOf(items, b.amountOf) - sumOf(items, a.amountOf)),
+    },
     table: { rows, columns: [monthColumn, ...series, ...sums] },
     note: "By the day the money arrived. Reversed payments are left out.",
   };
 }
 
 const ledgerLink = ({ id, unitLabel, projectName }) => (
-  <Link href={`#/bookings/${id}/show/ledger`}>{`${unitLabel}, ${projectName}`}</Link>
+  <BookingLink id={id} tab="ledger">{`${unitLabel}, ${projectName}`}</BookingLink>
 );
 
 function arrears({ items, count, byAge }) {
   const ages = ARREARS_AGES.map(({ label }, at) => ({ name: label, amount: byAge[at] }));
   const columns = [
-    { title: "Booking", value: ledgerLink },
-    { title: "Owners", value: (row) => row.ownerNames.join(", ") },
-    { title: "Due since", value: (row) => dayLabel(row.oldestDueDate) },
+    { title: "Booking", cell: ledgerLink },
+    { title: "Owners", cell: (row) => row.ownerNames.join(", ") },
+    {
+      title: "Due since",
+      cell: (row) => dayLabel(row.oldestDueDate),
+      sx: { whiteSpace: "nowrap" },
+    },
     ...ages.map(({ name }, at) => money(name, (row) => row.byAge[at])),
     money("Overdue", (row) => row.overdue),
   ];
@@ -67,12 +88,12 @@ function register({ items }) {
     money("Total", (row) => row.amount),
     money("Reversed", (row) => row.reversed),
   ];
-  const counted = { title: "Receipts", value: (row) => row.count, align: "right" };
+  const countColumn = { title: "Receipts", cell: (row) => row.count, align: "right" };
   const rows = byMonth(items);
   return {
     figures: totalsOf(items, sums),
     bars: { rows, series },
-    table: { rows, columns: [monthColumn, counted, ...sums] },
+    table: { rows, columns: [monthColumn, countColumn, ...sums] },
     note: "By the day of issue. Totals leave out reversed receipts. The export lists every receipt.",
   };
 }

@@ -1,10 +1,10 @@
-import { Stack } from "@mui/material";
 import { ownPasswordInput, staffAccountInput } from "@portal/domain/staff";
 import { useState } from "react";
 import { TextInput, TopToolbar } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { InstantField, inWords, StatusChip } from "../../kit/fields.jsx";
 import { ChoiceInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
 import { OwnPasswordInput } from "../../kit/passwords.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { ShownOnce } from "../../kit/ShownOnce.jsx";
@@ -44,7 +44,7 @@ function Actions({ account: { name, email, role, status }, onPassword }) {
     );
   }
   return (
-    <Stack direction="row" sx={{ whiteSpace: "nowrap" }}>
+    <RowActions>
       <AccountDialog
         label="Edit"
         title={`Edit ${name}`}
@@ -76,7 +76,7 @@ function Actions({ account: { name, email, role, status }, onPassword }) {
       >
         <p>They are signed out at once. What they did stays in the audit log.</p>
       </ActionButton>
-    </Stack>
+    </RowActions>
   );
 }
 
@@ -107,6 +107,7 @@ export function StaffList() {
         <Col source="lastSignedInAt" label="Last signed in" field={InstantField} />
         <Col
           label="Actions"
+          align="right"
           render={(account) => <Actions account={account} onPassword={setHandover} />}
         />
       </RecordTable>

@@ -63,8 +63,7 @@ export function Checklist() {
   const done = steps.filter(({ isDone }) => isDone).length;
   if (done === steps.length) return null;
   return (
-    // It leads the dashboard, since nothing else there matters yet.
-    <Card sx={{ order: -1, "&&": { mt: 0, mb: 3 } }}>
+    <Card sx={{ mb: 2 }}>
       <Typography variant="h6" component="h2" sx={{ px: 3, pt: 2.5 }}>
         Get ready for buyers
       </Typography>

@@ -1,5 +1,5 @@
 import Percent from "@mui/icons-material/PercentOutlined";
-import { Alert, Stack, Typography } from "@mui/material";
+import { Alert, Typography } from "@mui/material";
 import { rupees } from "@portal/domain/money";
 import { tdsFacts } from "@portal/domain/tds";
 import { TextInput } from "react-admin";
@@ -8,8 +8,10 @@ import { ActionButton } from "../../kit/ActionButton.jsx";
 import { DayField, FileLinkField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { useApi } from "../../kit/hooks.js";
 import { DayInput, projectFilter, RupeeInput } from "../../kit/inputs.jsx";
+import { RowActions } from "../../kit/layout.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
-import { HomeLink, Lines } from "../payments/cells.jsx";
+import { Lines, Note } from "../../kit/text.jsx";
+import { HomeLink } from "../payments/HomeLink.jsx";
 import { BesideProof } from "../payments/Proof.jsx";
 import { RejectButton } from "../payments/RejectButton.jsx";
 
@@ -28,10 +30,10 @@ function AcceptanceInputs({ proof }) {
       <Typography>
         {proof.payerName}, {proof.unitLabel}, {proof.projectName}: {proof.instalmentLabel}
       </Typography>
-      <Typography color="textSecondary" variant="body2" sx={{ mb: 2 }}>
+      <Note>
         Check the figures and our PAN on the form. Accepting credits the amount and issues a
         receipt.
-      </Typography>
+      </Note>
       <RupeeInput source="amount" label="TDS paid" />
       <TextInput source="acknowledgement" label="Acknowledgement number" />
       <DayInput source="paidOn" />
@@ -49,7 +51,7 @@ function actions(proof) {
   const { status, amount, acknowledgement, paidOn } = proof;
   if (status !== "submitted") return <FileLinkField source="fileUrl" text="Open proof" />;
   return (
-    <Stack direction="row" spacing={0.5}>
+    <RowActions>
       <ActionButton
         label="Accept"
         title="Accept TDS proof"
@@ -68,7 +70,7 @@ function actions(proof) {
         route="POST /staff/tds-proofs/:id/reject"
         done="Proof rejected. The buyer can send another"
       />
-    </Stack>
+    </RowActions>
   );
 }
 
@@ -90,7 +92,7 @@ const list = (
         <Lines first={<StatusChip status={status} />} second={reason} />
       )}
     />
-    <Col label="Proof or decision" render={actions} />
+    <Col label="Proof or decision" align="right" render={actions} />
   </RecordTable>
 );
 

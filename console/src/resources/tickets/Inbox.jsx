@@ -3,7 +3,7 @@ import { useRecordContext } from "react-admin";
 import { InstantField, inWords, StatusField } from "../../kit/fields.jsx";
 import { ChoiceInput, projectFilter } from "../../kit/inputs.jsx";
 import { Col, NestedTable, RecordTable } from "../../kit/RecordTable.jsx";
-import { TwoLines } from "./TwoLines.jsx";
+import { Lines } from "../../kit/text.jsx";
 
 const DESKS = { queries: "Payment queries", requests: "Service requests", snags: "Snags" };
 
@@ -18,7 +18,12 @@ export const topicOf = ({ kind, category }) => `${inWords(kind)} · ${inWords(ca
 const columns = (home) => (
   <>
     <Col source="number" label="No." render={({ number }) => `#${number}`} />
-    <Col source="subject" render={(row) => <TwoLines top={row.subject} under={topicOf(row)} />} />
+    <Col
+      source="subject"
+      render={(row) => (
+        <Lines first={row.subject} second={topicOf(row)} sx={{ overflowWrap: "anywhere" }} />
+      )}
+    />
     {home}
     <Col source="status" field={StatusField} />
     <Col source="waitingSince" label="Unanswered since" field={InstantField} />
@@ -31,7 +36,7 @@ const deskFilter = (
 );
 
 const homeOf = ({ customerName, unitLabel, projectName }) => (
-  <TwoLines top={customerName} under={`${unitLabel}, ${projectName}`} />
+  <Lines first={customerName} second={`${unitLabel}, ${projectName}`} />
 );
 
 export const inbox = (

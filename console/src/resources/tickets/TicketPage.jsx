@@ -1,8 +1,10 @@
-import { Alert, Box, Divider, Stack, Typography } from "@mui/material";
-import { Link, Show, useRecordContext } from "react-admin";
+import { Alert, Box, Card, Divider, Stack, Typography } from "@mui/material";
+import { useRecordContext } from "react-admin";
 import { PhoneField, StatusChip } from "../../kit/fields.jsx";
-import { useApi, useCanCall } from "../../kit/hooks.js";
+import { useApi } from "../../kit/hooks.js";
+import { BookingLink } from "../../kit/links.jsx";
 import { Loaded } from "../../kit/Loaded.jsx";
+import { RecordPage } from "../../kit/RecordPage.jsx";
 import { Conversation } from "./Conversation.jsx";
 import { topicOf } from "./Inbox.jsx";
 import { Reply } from "./Reply.jsx";
@@ -11,27 +13,22 @@ const NEW_MESSAGES_EVERY = 15_000;
 
 function Origin({ instalmentLabel }) {
   const { bookingId, unitLabel, projectName, customerName, customerPhone } = useRecordContext();
-  const home = `${unitLabel}, ${projectName}`;
-  const canOpenBooking = useCanCall()("GET /staff/bookings/:id");
   return (
     <Typography color="textSecondary">
       {customerName} {customerPhone && "· "}
       <PhoneField source="customerPhone" /> ·{" "}
-      {canOpenBooking ? <Link to={`/bookings/${bookingId}/show`}>{home}</Link> : home}
+      <BookingLink id={bookingId}>{`${unitLabel}, ${projectName}`}</BookingLink>
       {instalmentLabel && ` · About the instalment “${instalmentLabel}”`}
     </Typography>
   );
 }
 
-function Ticket() {
-  const { id, bookingEndedAt } = useRecordContext();
+function Ticket({ id, bookingEndedAt }) {
   const query = useApi(`/staff/tickets/${id}/thread`, {}, { refetchInterval: NEW_MESSAGES_EVERY });
-  // A poll that fails must not take a half-written reply off the screen.
-  const lastGood = query.data ? { data: query.data } : query;
   return (
-    <Loaded query={lastGood}>
+    <Loaded query={query}>
       {(ticket) => (
-        <Stack spacing={2.5} sx={{ p: 3 }}>
+        <Card component={Stack} spacing={2.5} sx={{ p: 3, mt: 2, maxWidth: 900 }}>
           <Box>
             <Stack direction="row" spacing={2} sx={{ alignItems: "center" }}>
               <Typography variant="h6" component="h2" sx={{ overflowWrap: "anywhere" }}>
@@ -39,7 +36,9 @@ function Ticket() {
               </Typography>
               <StatusChip status={ticket.status} />
             </Stack>
-            <Typography color="textSecondary">{topicOf(ticket)}</Typography>
+            <Typography color="textSecondary">
+              #{ticket.number} · {topicOf(ticket)}
+            </Typography>
             <Origin instalmentLabel={ticket.relatedInstalmentLabel} />
           </Box>
           {bookingEndedAt && (
@@ -52,14 +51,12 @@ function Ticket() {
           ) : (
             <Reply key={id} ticket={ticket} />
           )}
-        </Stack>
+        </Card>
       )}
     </Loaded>
   );
 }
 
 export const TicketPage = () => (
-  <Show sx={{ maxWidth: 900 }}>
-    <Ticket />
-  </Show>
+  <RecordPage title="Query or request">{(ticket) => <Ticket {...ticket} />}</RecordPage>
 );

@@ -6,7 +6,7 @@ export default {
   resources: [
     {
       name: "tickets",
-      menu: { group: "Homes", order: 15, label: "Queries and requests", icon: Forum },
+      menu: { group: "Inbox", order: 10, label: "Queries and requests", icon: Forum },
       recordRepresentation: ({ number }) => `#${number}`,
       list: inbox,
       show: TicketPage,

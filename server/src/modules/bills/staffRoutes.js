@@ -26,6 +26,7 @@ const select = (ctx) =>
     .innerJoin("projects", "projects.id", "bookings.projectId")
     .selectAll("dues")
     .select(["bookings.projectId", "projects.name as projectName", unitLabelSql.as("unitLabel")])
+    .select("bookings.endedAt")
     .select(statusSql(ctx.clock.today()).as("status"))
     .where("kind", "=", "bill");
 
@@ -42,12 +43,19 @@ export const staffRoutes = [
       bookingId: shapes.id,
       projectName: shapes.text,
       unitLabel: shapes.text,
+      endedAt: shapes.instant.nullable(),
     }),
     computed: ["lateFeeCharged", "payable", "outstanding"],
     present: (row, ctx) => presentBill(row, ctx.clock.today()),
     sort: ["period", "desc"],
     search: ["unitLabel", "label"],
-    filters: { projectId: id, bookingId: id, period: billPeriod, status: choice(BILL_STATUSES) },
+    filters: {
+      projectId: id,
+      bookingId: id,
+      period: billPeriod,
+      status: choice(BILL_STATUSES),
+      isEnded: { schema: z.stringbool(), where: (is) => sql`(ended_at is not null) = ${is}` },
+    },
     create: false,
     update: ({ ctx, body }, bill) => correctBill(ctx, bill, body),
     remove: ({ ctx }, bill) => removeBill(ctx, bill),

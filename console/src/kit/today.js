@@ -1,0 +1,3 @@
+import { dayInIndia } from "@portal/domain/dates";
+
+export const today = () => dayInIndia(Date.now());

@@ -1,0 +1,1 @@
+export const KIND_LABELS = { instalment: "Instalments", bill: "Maintenance" };

@@ -1,0 +1,36 @@
+import { defaultI18nProvider } from "react-admin";
+
+// In place of react-admin's own talk of elements, logins and URLs.
+const WORDS = {
+  "ra.page.create": ({ name }) => `New ${name.toLowerCase()}`,
+  "ra.page.edit": ({ name }) => `Edit ${name.toLowerCase()}`,
+  "ra.page.not_found": () => "No such page",
+  "ra.page.access_denied": () => "Not available",
+  "ra.message.not_found": () => "Check the link, or choose a page from the menu.",
+  "ra.message.access_denied": () => "This page is for another role. An admin can change yours.",
+  "ra.message.error": () => "This page could not be shown. Reload it, or go back.",
+  "ra.message.delete_title": ({ name }) => `Delete this ${name.toLowerCase()}?`,
+  "ra.message.delete_content": () => "This cannot be undone.",
+  "ra.message.invalid_form": () => "Nothing was saved. Correct the marked fields",
+  "ra.message.unsaved_changes": () => "Your changes are not saved. Leave anyway?",
+  "ra.notification.created": () => "Saved",
+  "ra.notification.updated": () => "Saved",
+  "ra.notification.deleted": () => "Deleted",
+  "ra.notification.logged_out": () => "Your sign-in has ended. Sign in again",
+  "ra.auth.logout": () => "Sign out",
+  "ra.auth.user_menu": () => "Account",
+};
+
+const NAME_OF_RESOURCE = /^resources\.(.+)s\.name$/;
+
+export const wording = {
+  ...defaultI18nProvider,
+  translate(key, options) {
+    // One record is named after its resource, as `payment-plans` gives "payment plan".
+    const singular = options?.smart_count === 1 && NAME_OF_RESOURCE.exec(key)?.[1];
+    if (singular) return singular.replaceAll("-", " ");
+    return Object.hasOwn(WORDS, key)
+      ? WORDS[key](options)
+      : defaultI18nProvider.translate(key, options);
+  },
+};
