@@ -81,6 +81,7 @@ test("a clerk records a payment by keyboard alone", async ({ portal, consoleOf }
   await expect(dialog.getByRole("combobox", { name: "Booking" })).toBeFocused();
   await keyboard.type("Zubin");
   await expect(page.getByRole("option")).toHaveText([/Zubin Daruwala/]);
+  await keyboard.press("ArrowDown");
   await keyboard.press("Enter");
   await tabTo(dialog.getByLabel("Amount"));
   await keyboard.type("60,000");

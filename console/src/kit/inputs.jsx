@@ -103,9 +103,9 @@ export function ChoiceInput({ values, ...rest }) {
 }
 
 /** Picks a record by its name, searching as staff type. */
-export const RecordInput = ({ source, reference, filter, ...rest }) => (
+export const RecordInput = ({ source, reference, filter, autoFocus, ...rest }) => (
   <ReferenceInput source={source} reference={reference} filter={filter}>
-    <AutocompleteInput autoHighlight {...rest} />
+    <AutocompleteInput TextFieldProps={{ autoFocus }} openOnFocus={!autoFocus} {...rest} />
   </ReferenceInput>
 );
 
