@@ -1,20 +1,11 @@
 import { readFile } from "node:fs/promises";
-import { HOUR } from "@portal/domain/dates";
+import { dayInIndia, HOUR, timeInIndia } from "@portal/domain/dates";
 import { samplePhoto } from "#test/samples";
 import { fillForm, shown, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const rowOf = (page, text) => page.getByRole("row").filter({ hasText: text });
-
-const publishEvent = (portal, { project }, values) =>
-  portal.staff().post("/staff/events", {
-    projectId: project.id,
-    kind: "event",
-    startAt: portal.clock.now(),
-    endAt: portal.clock.after(HOUR),
-    ...values,
-  });
 
 test("acceptance check 10: a referral that staff mark booked earns 5,000 points", async ({
   portal,
@@ -28,6 +19,14 @@ test("acceptance check 10: a referral that staff mark booked earns 5,000 points"
   await tap(phone, "Refer a friend");
   await phone.getByLabel("Friend's name").fill("Karthik Raman");
   await phone.getByLabel("Friend's mobile number").fill(owner.phone);
+  await phone.waitForFunction(
+    (typed) => sessionStorage["persist:device"].includes(typed),
+    owner.phone,
+  );
+  await phone.reload();
+  await expect(phone.getByLabel("Friend's name")).toHaveValue("Karthik Raman");
+  await tap(phone, "Send referral");
+  await expect(shown(phone, "Choose one")).toBeInViewport();
   await tap(phone, project.name, "radio");
   await tap(phone, "Send referral");
   await expect(phone.getByRole("alert").filter({ hasText: /already/ })).toBeVisible();
@@ -62,7 +61,14 @@ test("acceptance check 11: Register on an event at capacity says Event full", as
 }) => {
   const home = await portal.make.home({ isHandedOver: true });
   const neighbour = await portal.make.home({ project: home.project });
-  const { id } = await publishEvent(portal, home, { title: "Yoga on the lawn", capacity: 1 });
+  const { id } = await portal.staff().post("/staff/events", {
+    projectId: home.project.id,
+    kind: "event",
+    title: "Yoga on the lawn",
+    startAt: portal.clock.now(),
+    endAt: portal.clock.after(HOUR),
+    capacity: 1,
+  });
   const theirPlace = `${neighbour.path}/events/${id}/registration`;
   await neighbour.owner.post(theirPlace);
 
@@ -80,6 +86,9 @@ test("acceptance check 11: Register on an event at capacity says Event full", as
 
   await phone.context().setOffline(true);
   await expect(button(phone, "Register")).toBeDisabled();
+  await tap(phone, "Back");
+  await tap(phone, "Past", "radio");
+  await expect(shown(phone, "No past events")).toBeVisible();
 });
 
 test("an offer reaches a buyer, and their interest reaches the sales team's spreadsheet", async ({
@@ -122,7 +131,17 @@ test("a contest goes from a photo entry to its winner's points", async ({
 }) => {
   const otherHome = await portal.make.home();
   const home = await portal.make.home({ owner: otherHome.owner });
-  const { id } = await publishEvent(portal, home, { title: "Best balcony", kind: "contest" });
+  const inputValueAt = (instant) => `${dayInIndia(instant)}T${timeInIndia(instant)}`;
+  const staff = await consoleOf("facility", "events/create");
+  await fillForm(staff, {
+    Project: { pick: home.project.name },
+    Kind: { pick: "Contest" },
+    Title: "Best balcony",
+    Starts: inputValueAt(portal.clock.now()),
+    Ends: inputValueAt(portal.clock.after(HOUR)),
+  });
+  await tap(staff, "Save");
+  await expect(rowOf(staff, "Best balcony")).toContainText(home.project.name);
 
   const phone = await phoneOf(home.owner, "notifications");
   await tap(phone, /Best balcony/);
@@ -136,7 +155,8 @@ test("a contest goes from a photo entry to its winner's points", async ({
   await expect(button(phone, "Gallery")).toHaveCount(0);
 
   portal.clock.advance(HOUR);
-  const staff = await consoleOf("facility", `events/${id}/show`);
+  await staff.reload();
+  await staff.getByText("Best balcony").click();
   await expect(staff.getByAltText("Entry by Asha Verma")).toBeVisible();
   await tap(staff, "Name as winner");
   await fillForm(staff.getByRole("dialog"), { Points: 1000 });

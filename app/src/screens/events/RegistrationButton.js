@@ -17,7 +17,14 @@ const RegistrationButton = ({ event, path }) => {
 
   // It stays live when the event looks full: only the server knows whether a place has come free.
   if (!event.isRegistered) {
-    return <Button label={t("events.register")} onPress={register.run} {...register.button} />;
+    return (
+      <Button
+        look={event.kind === "contest" ? "quiet" : "main"}
+        label={t("events.register")}
+        onPress={register.run}
+        {...register.button}
+      />
+    );
   }
   return (
     <>

@@ -1,4 +1,5 @@
 import { referralInput } from "@portal/domain/referrals";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
@@ -19,6 +20,7 @@ const BLANK = { name: "", phone: "", projectId: null };
 const NewReferralScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { unit } = useAccount();
+  const scroller = useRef(null);
   const path = `${unit.path}/referrals`;
   const query = useServerData(path);
   const form = useSchemaForm(referralInput, BLANK, { draftKey: `referral,${unit.bookingId}` });
@@ -31,6 +33,8 @@ const NewReferralScreen = ({ navigation }) => {
     },
   });
 
+  // A text field in error takes the focus. The chips cannot, and may be out of sight.
+  const showChips = ({ name, phone }) => !name && !phone && scroller.current.scrollToEnd();
   const footer = query.data && (
     <>
       {send.button.isDisabled && (
@@ -40,7 +44,7 @@ const NewReferralScreen = ({ navigation }) => {
       )}
       <Button
         label={t("referrals.submit")}
-        onPress={form.handleSubmit(send.run)}
+        onPress={form.handleSubmit(send.run, showChips)}
         {...send.button}
       />
     </>
@@ -50,7 +54,7 @@ const NewReferralScreen = ({ navigation }) => {
     <Screen title={t("referrals.refer")} footer={footer}>
       <Loaded query={query}>
         {({ projects }) => (
-          <Scroller className="gap-5">
+          <Scroller ref={scroller} className="gap-5">
             <TextField
               form={form}
               name="name"
