@@ -1,12 +1,11 @@
 import Favorite from "@mui/icons-material/FavoriteBorderOutlined";
 import Tag from "@mui/icons-material/LocalOfferOutlined";
-import { Link } from "@mui/material";
 import { offerInput } from "@portal/domain/offers";
-import { TextInput } from "react-admin";
-import { Link as RouterLink } from "react-router-dom";
+import { Link, TextInput } from "react-admin";
 import { DayField } from "../../kit/fields.jsx";
 import { formPages } from "../../kit/formPages.jsx";
 import { DayInput, RecordInput } from "../../kit/inputs.jsx";
+import { listPath } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { InterestList } from "./InterestList.jsx";
 
@@ -14,11 +13,7 @@ const interested = ({ id, interestCount }) =>
   interestCount === 0 ? (
     "Nobody yet"
   ) : (
-    <Link
-      component={RouterLink}
-      to={`/interests?${new URLSearchParams({ filter: JSON.stringify({ offerId: id }) })}`}
-      onClick={(event) => event.stopPropagation()}
-    >
+    <Link to={listPath("interests", { offerId: id })} onClick={(event) => event.stopPropagation()}>
       {interestCount === 1 ? "1 customer" : `${interestCount} customers`}
     </Link>
   );

@@ -9,18 +9,14 @@ import { ActionButton } from "../../kit/ActionButton.jsx";
 import { InstantField, inWords, PhoneField, StatusField } from "../../kit/fields.jsx";
 import { ChoiceInput, projectFilter } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 
 const TABS = {
   All: {},
   ...Object.fromEntries(REFERRAL_STATUSES.map((status) => [inWords(status), { status }])),
 };
 
-const person = (name, phone) => (
-  <>
-    <div>{name}</div>
-    <PhoneField source={phone} />
-  </>
-);
+const person = (name, phone) => <Lines first={name} second={<PhoneField source={phone} />} />;
 
 const changeStatus = ({ name, referrerName, status }) => (
   <ActionButton
@@ -56,7 +52,7 @@ const list = (
       render={({ referrerName }) => person(referrerName, "referrerPhone")}
     />
     <Col source="status" field={StatusField} />
-    <Col label="Actions" render={changeStatus} />
+    <Col label="Actions" align="right" render={changeStatus} />
   </RecordTable>
 );
 
