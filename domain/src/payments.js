@@ -72,6 +72,7 @@ export const confirmationInput = z
     amount: paise,
     bankReference: optional(bankReference),
     receivedOn: day,
+    isSeparatePayment: z.boolean().default(false),
   })
   .refine((facts) => facts.method === "gateway" || facts.bankReference, {
     path: ["bankReference"],

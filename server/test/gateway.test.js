@@ -113,10 +113,38 @@ test("money that arrives after a failure or a withdrawal is kept, as credit if n
   await assertMoney(withdrawn, { payments: 1 });
 });
 
-test("a gateway success after a confirmed transfer is a second payment, once", async () => {
+async function assertNotConfirmed(home, reason) {
+  const path = `/staff/payments/${home.payment.id}/confirm`;
+  const { status, body } = await accounts.send("POST", path, home.confirmation);
+  assert.equal(status, 409);
+  assert.match(body.fields.isSeparatePayment, reason);
+}
+
+test("money that the gateway has paid is not counted again as a transfer", async () => {
   const home = await atGateway();
   await home.report();
-  await confirm(home, { amount: 70_000 * RUPEE });
+  await tell(home);
+  await assertNotConfirmed(home, /already paid this/);
+  await assertMoney(home, { payments: 1 });
+
+  await confirm(home, { isSeparatePayment: true });
+  await assertMoney(home, { payments: 2, credit: 60_000 * RUPEE });
+});
+
+test("money that the gateway may yet report is not first counted as a transfer", async () => {
+  const [open, declined] = [await atGateway(), await atGateway()];
+  await tell(declined, { status: "failed" });
+  for (const home of [open, declined]) {
+    await assertNotConfirmed(home, /choose Online payment/);
+    await tell(home);
+    await assertMoney(home, { payments: 1 });
+  }
+});
+
+test("a gateway success after a separate transfer is a second payment, once", async () => {
+  const home = await atGateway();
+  await home.report();
+  await confirm(home, { amount: 70_000 * RUPEE, isSeparatePayment: true });
   await Promise.all([tell(home), tell(home)]);
   assert.equal((await home.current()).method, "transfer");
   await assertMoney(home, { payments: 2, credit: 70_000 * RUPEE });

@@ -6,6 +6,7 @@ import {
   failPayment,
   lockPayment,
   noteCheckout,
+  paymentOfCheckout,
   recordPayment,
   settleLocked,
 } from "#modules/payments/service";
@@ -14,25 +15,17 @@ export const CURRENCY = "INR";
 
 const CLOSED = { checkoutUrl: null, chaseAt: null };
 
-const isCounted = (ctx, providerRef) =>
-  ctx.db
-    .selectFrom("payments")
-    .select("id")
-    .where((row) => row.and({ providerRef, status: "succeeded", method: "gateway" }))
-    .executeTakeFirst();
+function factsOf({ clock }, { checkoutId, paidAt }) {
+  const receivedOn = dayInIndia(Math.min(new Date(paidAt ?? clock.now()), clock.now()));
+  return { method: "gateway", providerRef: checkoutId, receivedOn };
+}
 
-async function takeMoney(ctx, payment, { checkoutId, amount, paidAt }) {
-  const receivedOn = dayInIndia(Math.min(new Date(paidAt ?? ctx.clock.now()), ctx.clock.now()));
-  const facts = { method: "gateway", providerRef: checkoutId, receivedOn };
-  if (payment.status !== "succeeded" && !payment.claimedAt) {
-    await settleLocked(ctx, payment, facts);
-    return;
-  }
-  if (await isCounted(ctx, checkoutId)) return;
-  // The payment already stands for other money, or for a transfer that staff must decide.
+/** For a payment that already stands for other money, or for a transfer that staff must decide. */
+async function takeFurtherMoney(ctx, payment, outcome) {
+  if (await paymentOfCheckout(ctx, outcome.checkoutId)) return;
   const { bookingId, targetType, targetId, payerName, createdBy } = payment;
   const sameTarget = { bookingId, targetType, targetId, payerName, createdBy };
-  await recordPayment(ctx, { ...sameTarget, ...facts, amount });
+  await recordPayment(ctx, { ...sameTarget, ...factsOf(ctx, outcome), amount: outcome.amount });
 }
 
 /** Safe to repeat, and in any order. */
@@ -46,8 +39,14 @@ export async function applyOutcome(ctx, outcome) {
   }
   if (outcome.status === "pending") return;
   const isCurrent = (payment.providerRef ?? outcome.checkoutId) === outcome.checkoutId;
-  if (isCurrent && payment.checkoutUrl) await noteCheckout(ctx, payment, CLOSED);
-  if (outcome.status === "succeeded") await takeMoney(ctx, payment, outcome);
+  const closing = isCurrent && payment.checkoutUrl && CLOSED;
+  const isPaid = outcome.status === "succeeded";
+  if (isPaid && payment.status !== "succeeded" && !payment.claimedAt) {
+    await settleLocked(ctx, payment, { ...factsOf(ctx, outcome), ...closing });
+    return;
+  }
+  if (closing) await noteCheckout(ctx, payment, closing);
+  if (isPaid) await takeFurtherMoney(ctx, payment, outcome);
   else if (isCurrent && !payment.claimedAt) {
     await failPayment(ctx, payment.id, "declined", outcome.reason);
   }

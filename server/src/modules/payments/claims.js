@@ -83,6 +83,30 @@ export async function confirmClaim(ctx, paymentId, facts) {
   return settleLocked(ctx, payment, { ...facts, bankReference: null });
 }
 
+export const paymentOfCheckout = (ctx, providerRef) =>
+  ctx.db
+    .selectFrom("payments")
+    .select("reference")
+    .where((row) => row.and({ providerRef, status: "succeeded", method: "gateway" }))
+    .executeTakeFirst();
+
+/**
+ * The same, on staff's word alone. A checkout's money is counted whenever the gateway reports it,
+ * so beside a checkout a transfer is taken only if staff say that it is other money.
+ */
+export async function confirmByStaff(ctx, paymentId, { isSeparatePayment, ...facts }) {
+  const { providerRef, status } = await lockPayment(ctx, paymentId);
+  if (!providerRef || status === "succeeded" || facts.method === "gateway" || isSeparatePayment) {
+    return confirmClaim(ctx, paymentId, facts);
+  }
+  const online = await paymentOfCheckout(ctx, providerRef);
+  const doubt = online
+    ? `The gateway has already paid this, as ${online.reference}. If that is the same money, reject this one`
+    : "The buyer also opened the gateway. If the money came that way, choose Online payment";
+  const cure = "If the bank statement shows its own credit, mark it as a separate payment";
+  throw fieldProblem("isSeparatePayment", `${doubt}. ${cure}`, "duplicate");
+}
+
 export async function rejectPayment(ctx, paymentId, reason) {
   const { status } = await lockPayment(ctx, paymentId);
   if (status !== "pending") throw new Problem("wrong_state", "This payment is already decided");

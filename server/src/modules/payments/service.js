@@ -3,6 +3,7 @@ export {
   confirmClaim,
   hasBankReference,
   noteCheckout,
+  paymentOfCheckout,
   refuseFutureDay,
   rejectPayment,
   withdrawPayment,

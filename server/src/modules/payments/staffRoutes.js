@@ -12,7 +12,7 @@ import { unitLabelSql } from "#modules/homes/service";
 import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { confirmClaim, rejectPayment } from "./claims.js";
+import { confirmByStaff, rejectPayment } from "./claims.js";
 import { paymentCore, presentPayment } from "./shapes.js";
 
 const accounts = staffWith("accounts");
@@ -110,7 +110,7 @@ export const staffRoutes = [
     summary: "Confirm payment",
     body: confirmationInput,
     handler: async ({ ctx, params, body }) =>
-      presentPayment(await confirmClaim(ctx, params.id, body), ctx),
+      presentPayment(await confirmByStaff(ctx, params.id, body), ctx),
   },
   {
     ...decision,
