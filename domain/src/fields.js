@@ -14,6 +14,8 @@ export const day = z.iso
 
 export const instant = z.iso
   .datetime({ offset: true, error: "Enter a valid date and time" })
+  // No place is this far from UTC, and PostgreSQL refuses such an offset.
+  .refine((value) => !/[+-](1[5-9]|2\d):\d\d$/.test(value), "Enter a valid date and time")
   .refine((value) => value >= "1990" && value < "2100", "Enter a date from 1990 to 2099");
 
 /** Trimmed, not empty, and storable: PostgreSQL refuses NUL and half of a surrogate pair. */

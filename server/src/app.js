@@ -40,10 +40,13 @@ function securityHeaders({ isDemo, publicUrl }) {
 }
 
 export async function buildApp(ctx) {
+  const answerFailure = errorHandler(ctx, ctx.parts.constraints);
   const app = Fastify({
     loggerInstance: ctx.log,
     // Paths hold signed links, so they stay out of the log.
     logController: new LogController({ disableRequestLogging: true }),
+    // A path that cannot be decoded is refused before it reaches any route.
+    frameworkErrors: answerFailure,
     exposeHeadRoutes: false,
     trustProxy: ctx.config.trustedProxies,
     requestTimeout: SLOWEST_UPLOAD,
@@ -52,7 +55,7 @@ export async function buildApp(ctx) {
   });
   app.decorateRequest("actor", null).decorateRequest("answersWithPage", false);
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(errorHandler(ctx, ctx.parts.constraints));
+  app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(() => Promise.reject(new Problem("not_found")));
 
   // Helmet's Fastify plugin would work its headers out again for every request.
