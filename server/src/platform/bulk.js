@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { snakeCase } from "./naming.js";
 
 const ROWS_PER_STATEMENT = 5000;
 
@@ -9,9 +10,7 @@ const ROWS_PER_STATEMENT = 5000;
 export async function loadRows(ctx, table, rows) {
   const names = Object.keys(rows[0] ?? {});
   const columns = sql.join(names.map((name) => sql.ref(name)));
-  const keys = names.map((name) =>
-    name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`),
-  );
+  const keys = names.map(snakeCase);
   const asStored = (row) => Object.fromEntries(names.map((name, at) => [keys[at], row[name]]));
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT).map(asStored));

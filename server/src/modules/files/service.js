@@ -91,11 +91,11 @@ export async function attachFiles(ctx, actor, fileUrls, scope, { kept = [], phot
 }
 
 const promisedRow = (ctx, { id = randomUUID(), name, ...promise }) => ({
-  ...promise,
   id,
   name: fileName(name, PDF),
   mime: PDF,
   createdAt: ctx.clock.now(),
+  ...promise,
 });
 
 export const queueDrawing = (ctx, fileIds) =>

@@ -5,6 +5,7 @@ import { rebalance } from "@portal/domain/allocation";
 import { financialYear } from "@portal/domain/dates";
 import { rupees } from "@portal/domain/money";
 import { Problem } from "@portal/domain/problems";
+import { compiledOnce } from "#platform/compiledOnce";
 import { isAmong } from "#platform/queries";
 import { loadAccounts, standingPayments } from "./accounts.js";
 
@@ -48,7 +49,7 @@ export async function rebalanceAccounts(ctx, bookingIds, kind) {
       throw new Problem("wrong_state", `Refunds would exceed the money received by ${excess}`);
     }
     const { bookingId, dues: before } = account;
-    rows.push(...result.changes.map((change) => ({ ...change, bookingId })));
+    rows.push(...result.changes.map((change) => ({ bookingId, ...change })));
     const hasChanged = ({ paidAmount, paidOnTime }, at) =>
       paidAmount !== before[at].paidAmount || paidOnTime !== before[at].paidOnTime;
     changedDues.push(...result.dues.filter(hasChanged));
@@ -86,10 +87,8 @@ export async function spendCredit(ctx, bookingIds, kind) {
   );
 }
 
-/** The next number of a project's series. Its row stays locked, so a rollback leaves no gap. */
-export async function nextSerial(ctx, projectId, series, day) {
-  const year = financialYear(day);
-  const { last } = await ctx.db
+const countOn = compiledOnce((ctx, { projectId, series, year }) =>
+  ctx.db
     .insertInto("counters")
     .values({ projectId, series, financialYear: year, last: 1 })
     .onConflict((conflict) =>
@@ -97,7 +96,12 @@ export async function nextSerial(ctx, projectId, series, day) {
         .columns(["projectId", "series", "financialYear"])
         .doUpdateSet({ last: sql`counters.last + 1` }),
     )
-    .returning("last")
-    .executeTakeFirst();
+    .returning("last"),
+);
+
+/** The next number of a project's series. Its row stays locked, so a rollback leaves no gap. */
+export async function nextSerial(ctx, projectId, series, day) {
+  const year = financialYear(day);
+  const [{ last }] = await countOn(ctx, { projectId, series, year });
   return { year, serial: last };
 }

@@ -2,16 +2,24 @@ import { randomUUID } from "node:crypto";
 import { dayInIndia, financialYear } from "@portal/domain/dates";
 import { gstSplit } from "@portal/domain/money";
 import { receiptNumber } from "@portal/domain/receipts";
-import { bookingParticulars, describedBookings } from "#modules/bookings/service";
-import { developerOf } from "#modules/developer/service";
+import { describedBookings } from "#modules/bookings/service";
+import { developerOf, developerSql } from "#modules/developer/service";
 import { promisePdfs, promiseQuery, queueDrawing } from "#modules/files/service";
 import { nextSerial } from "#modules/ledger/service";
 import { loadRows } from "#platform/bulk";
+import { compiledOnce } from "#platform/compiledOnce";
 import { originOf } from "#platform/origin";
 import { isAmong } from "#platform/queries";
 import { randomToken } from "#platform/tokens";
 
 export { receiptRows } from "./listing.js";
+
+const printedBookings = (ctx) =>
+  describedBookings(ctx).select(["projects.reraNumber", "projects.city", "projects.receiptPrefix"]);
+
+const bookingWithDeveloper = compiledOnce((ctx, { bookingId }) =>
+  printedBookings(ctx).select(developerSql.as("developer")).where("bookings.id", "=", bookingId),
+);
 
 /** Everything that the receipt prints, copied now so that later edits never change it. */
 function contentsOf({ payment, booking, developer, lines }) {
@@ -60,8 +68,8 @@ function drafted(subject, { number, serial, issuedAt }) {
 
 /** Numbers the receipt of a payment that has just succeeded. `lines` are `{dueId, label, amount}`. */
 export async function issueReceipt(ctx, payment, lines) {
-  const booking = await bookingParticulars(ctx, payment.bookingId);
-  const subject = { payment, booking, developer: await developerOf(ctx), lines };
+  const [booking] = await bookingWithDeveloper(ctx, payment);
+  const subject = { payment, booking, developer: booking.developer, lines };
   const [fileId, issuedAt] = [randomUUID(), ctx.clock.now()];
   await queueDrawing(ctx, [fileId]);
   // The project's other payments wait from the counter to the commit, so one statement does the rest.
@@ -88,8 +96,7 @@ export async function issueReceipt(ctx, payment, lines) {
 
 /** Files receipts issued before the portal, each `{payment, number, lines}`. None is drawn yet. */
 export async function fileEarlierReceipts(ctx, receipts) {
-  const found = await describedBookings(ctx)
-    .select(["projects.reraNumber", "projects.city"])
+  const found = await printedBookings(ctx)
     .where(isAmong("bookings.id", [...new Set(receipts.map(({ payment }) => payment.bookingId))]))
     .execute();
   const bookings = new Map(found.map((booking) => [booking.id, booking]));
