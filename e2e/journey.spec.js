@@ -74,8 +74,6 @@ test("a home goes from booking to living, and keeps its first receipt", async ({
   await api.post("/staff/demand-runs", { projectId, milestoneId: roof.id, dueDate: day(10) });
   await sees(phone, "Awaiting the occupancy certificate");
   await pay(phone, "₹37,80,000");
-  // In a browser the address stays at the payment's, and the handover would reopen it.
-  await phone.goto(`${portal.url}/app/`);
 
   await tap(staff, project.name, "link");
   await act(

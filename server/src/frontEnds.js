@@ -32,6 +32,10 @@ export async function serveFrontEnds(app) {
   if (!app.hasRoute({ method: "GET", url: "/" })) {
     app.get("/", { schema: { hide: true } }, (request, reply) => reply.redirect("/app/"));
   }
+  // A browser asks for this beside any PDF or photo that is opened by itself.
+  app.get("/favicon.ico", { schema: { hide: true } }, (request, reply) =>
+    reply.redirect("/assets/icon.svg"),
+  );
   const assets = {
     "/assets": folder("../public"),
     "/assets/pdfjs": dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json")),

@@ -1,9 +1,21 @@
 import { colours } from "@portal/domain/look";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import TabScene from "./TabScene";
 
 const Tab = createBottomTabNavigator();
+// A browser's Back retraces every step. Android's goes to the first tab, and then leaves.
+const BACK_BEHAVIOUR = Platform.OS === "web" ? "fullHistory" : "firstRoute";
+// Wider than the tab's padding allows, so that "Documents" fits a phone 320 wide.
+const LABEL = {
+  fontFamily: "System",
+  fontSize: 11,
+  lineHeight: 15,
+  marginHorizontal: -5,
+  maxWidth: 96,
+};
 
 const RoleTabs = ({ layout: { tabs, screens } }) => {
   const { t } = useTranslation();
@@ -14,27 +26,29 @@ const RoleTabs = ({ layout: { tabs, screens } }) => {
     tabBarInactiveTintColor: colours.muted,
     tabBarLabelPosition: "below-icon",
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
+    tabBarLabelStyle: LABEL,
     tabBarStyle: { height: 60 + bottom, paddingTop: 4, borderTopColor: colours.hairline },
   };
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
-      {Object.entries(tabs)
-        .filter(([name]) => screens[name])
-        .map(([name, Icon]) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={screens[name].component}
-            options={{
-              title: t(`common.tabs.${name}`),
-              tabBarAccessibilityLabel: t(`common.tabs.${name}`),
-              tabBarIcon: ({ color, focused }) => (
-                <Icon size={24} color={color} strokeWidth={focused ? 2.4 : 1.5} />
-              ),
-            }}
-          />
-        ))}
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      backBehavior={BACK_BEHAVIOUR}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    >
+      {Object.entries(tabs).map(([name, Icon]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screens[name].component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarIcon: ({ color, focused }) => (
+              <Icon size={24} color={color} strokeWidth={focused ? 2.4 : 1.5} />
+            ),
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 };

@@ -8,7 +8,7 @@ import useAccount from "../hooks/useAccount";
 import useCredentials from "../hooks/useCredentials";
 import { overlays } from "../screens/areas";
 import { layoutFor } from "./layouts";
-import { linkingFor } from "./linking";
+import { linkingFor, markOpeningLinkUsed, startingState } from "./linking";
 import { navigationHandle } from "./openScreen";
 import RoleTabs from "./RoleTabs";
 
@@ -24,6 +24,7 @@ const RootNavigator = () => {
   if (isSignedIn && !user) return <Loaded query={account.query} skeleton="summary" />;
 
   const layout = layoutFor({ user, unit });
+  const linking = linkingFor(layout);
   const stacked = Object.entries(layout.screens).filter(([name]) => !layout.tabs?.[name]);
   return (
     // A new key starts afresh, so that no screen of one home is left open under another.
@@ -31,7 +32,9 @@ const RootNavigator = () => {
       key={[user?.id, unit?.bookingId, unit?.role].join()}
       ref={navigationHandle}
       theme={THEME}
-      linking={linkingFor(layout)}
+      linking={linking}
+      initialState={user && startingState(linking)}
+      onReady={user && markOpeningLinkUsed}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <BottomSheetModalProvider>

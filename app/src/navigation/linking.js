@@ -2,6 +2,22 @@ import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { Platform } from "react-native";
 
 const BASE = Platform.OS === "web" && !__DEV__ ? "/app" : "";
+const HOME = { routes: [{ name: "Tabs" }] };
+
+// Read now, because signing in replaces the address.
+const openingAddress = Platform.OS === "web" && window.location.pathname + window.location.search;
+let isOpeningLinkUsed = false;
+
+export const markOpeningLinkUsed = () => void (isOpeningLinkUsed = true);
+
+/**
+ * Where a signed-in navigator starts. The first follows the link that opened the app, which on a
+ * phone it finds by itself. Later ones, for another home or person, start at their first tab.
+ */
+export function startingState({ getStateFromPath: stateOf, config }) {
+  if (isOpeningLinkUsed) return HOME;
+  return openingAddress ? stateOf(openingAddress, config) : undefined;
+}
 
 const pathsOf = (entries) =>
   Object.fromEntries(

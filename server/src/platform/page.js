@@ -42,7 +42,7 @@ export const page = (ctx, { title, body, head, isEmbedded }) =>
         <title>${title}</title>
         <link rel="icon" href="/assets/icon.svg" />
         <link rel="stylesheet" href="/assets/page.css" />
-        ${head}
+        ${isEmbedded && html`<script type="module" src="/assets/embedded.js"></script>`} ${head}
       </head>
       <body>
         ${ctx.config.isDemo && !isEmbedded && html`<header class="demo">Demo: made-up data, no real money</header>`}
