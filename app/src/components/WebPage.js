@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
 import { WebView } from "react-native-webview";
+import { appLinkOf } from "../utils/appLinkOf";
 import Button from "./Button";
 import EmptyState from "./EmptyState";
 
 const SHOWN_HERE = /^(https?|about):/i;
-const OPENED_BY_ANOTHER_APP = /^(upi|tel|mailto):/i;
 
 /**
  * `onSignal` gets the text that the page posts to the app. `onNoApp` is called when no app on the
@@ -21,8 +21,8 @@ const WebPage = ({ url, title, onNoApp, onSignal, ...rest }) => {
 
   function shouldLoad(request) {
     if (isFile) return request.url.startsWith("file:");
-    if (OPENED_BY_ANOTHER_APP.test(request.url))
-      Linking.openURL(request.url).catch(() => onNoApp?.());
+    const appLink = appLinkOf(request.url);
+    if (appLink) Linking.openURL(appLink).catch(() => onNoApp?.());
     return SHOWN_HERE.test(request.url);
   }
 
