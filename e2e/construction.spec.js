@@ -1,14 +1,15 @@
 import { dayLabel } from "@portal/domain/dates";
-import { insertRows } from "#platform/queries";
 import { samplePhoto } from "#test/samples";
 import { siteOf } from "#test/site";
 import { fillForm, openTab, shown, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 
+/** The last move goes nowhere, so the drag ends with no speed, as a careful one does. */
 async function drag(page, from, to) {
   await page.mouse.move(...from);
   await page.mouse.down();
   await page.mouse.move(...to, { steps: 8 });
+  await page.mouse.move(...to, { steps: 20 });
   await page.mouse.up();
 }
 
@@ -45,8 +46,7 @@ test("acceptance check 2: three milestones appear in order, and the done one sho
   ]);
 });
 
-// Known fault: the feed's carousel misses the first mouse swipe.
-test.fixme("a new update opens in a gallery that swipes, zooms and closes, and is then no longer new", async ({
+test("a new update opens in a gallery that swipes, zooms and closes, and is then no longer new", async ({
   portal,
   phoneOf,
 }) => {
@@ -95,41 +95,28 @@ test.fixme("a new update opens in a gallery that swipes, zooms and closes, and i
   await expect(phone.getByRole("button", { name: /^Plinth/ })).not.toContainText("new update");
 });
 
-test("a feed of 500 photos fetches only thumbnails near the screen, and pages as it scrolls", async ({
+test("a feed of 500 photos fetches only thumbnails in view, and pages as it scrolls", async ({
   portal,
   phoneOf,
 }) => {
   const site = siteOf(portal);
   const { project, owner } = await portal.make.home();
   const milestone = await site.milestone(project);
-  const [photoUrl] = (await site.update(milestone, { caption: "The oldest" })).photoUrls;
-  const { id, ...file } = await portal.ctx.db
-    .selectFrom("files")
-    .selectAll()
-    .where("id", "=", photoUrl.slice(-36))
-    .executeTakeFirst();
-  const copies = await insertRows(portal.ctx, "files", Array(500).fill(file));
-  const updates = Array.from({ length: 20 }, (_, at) => ({
-    milestoneId: milestone.id,
-    caption: `Day ${at}`,
-    photoUrls: copies.slice(25 * at, 25 * at + 25).map((copy) => `/files/${copy.id}`),
-    postedAt: portal.clock.after(at + 1),
-  }));
-  await insertRows(portal.ctx, "progressUpdates", updates);
+  const updates = await site.longFeed(milestone);
+  const covers = updates.map(({ photoUrls }) => `${portal.url}${photoUrls[0]}?size=thumbnail`);
 
-  const phone = await phoneOf(owner, "progress");
+  const phone = await phoneOf(owner, "profile");
   const fetched = new Set();
   phone.on("request", (request) => request.url().includes("/files/") && fetched.add(request.url()));
-  await tap(phone, /^Plinth/);
+  await phone.goto(`${portal.url}/app/progress/${milestone.id}`);
   await phone.getByRole("button", { name: /Day 19/ }).hover();
-  expect(fetched.size).toBeLessThan(16);
+  await expect.poll(() => [...fetched].sort()).toEqual(covers.slice(-2).sort());
   await expect(async () => {
     await phone.mouse.wheel(0, 2500);
-    await expect(shown(phone, "The oldest")).toBeVisible({ timeout: 300 });
+    await expect(shown(phone, "Day 0")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  await expect.poll(() => [...fetched].some((url) => url.includes(id))).toBe(true);
-  expect(fetched.size).toBeLessThan(50);
-  expect([...fetched].filter((url) => !url.endsWith("size=thumbnail"))).toEqual([]);
+  await expect.poll(() => fetched.has(covers[0])).toBe(true);
+  expect([...fetched].filter((url) => !covers.includes(url))).toEqual([]);
 });
 
 test("staff move a date, post photos, finish the work and demand it, and see the letter opened", async ({

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../constants/layout";
 import usePullToRefresh from "../hooks/usePullToRefresh";
 import EmptyState from "./EmptyState";
 import Loaded from "./Loaded";
+import LongList from "./LongList";
 
 /**
  * Every list: skeleton, error with retry, offline, `empty` (the props of an EmptyState), pull to
@@ -25,7 +25,7 @@ const RecordList = ({
   return (
     <Loaded query={query} skeleton={skeleton}>
       {(data) => (
-        <FlashList
+        <LongList
           data={select(data)}
           keyExtractor={(item) => item.id}
           renderItem={({ item, index }) => renderItem(item, index)}

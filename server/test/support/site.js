@@ -1,3 +1,4 @@
+import { insertRows, rowById } from "#platform/queries";
 import { samplePhoto } from "./samples.js";
 
 /** Milestones and their updates, made through the staff routes. */
@@ -14,8 +15,23 @@ export function siteOf(portal) {
       ...values,
     });
 
+  /** Twenty updates of 25 photos each, captioned "Day 19" at the top down to "Day 0". */
+  async function longFeed({ id: milestoneId }) {
+    const { id, ...file } = await rowById(portal.ctx, "files", (await photo()).slice(-36));
+    const copies = await insertRows(portal.ctx, "files", Array(500).fill(file));
+    const updates = Array.from({ length: 20 }, (_, at) => ({
+      milestoneId,
+      caption: `Day ${at}`,
+      photoUrls: copies.slice(25 * at, 25 * at + 25).map((copy) => `/files/${copy.id}`),
+      postedAt: portal.clock.after(at - 20),
+    }));
+    await insertRows(portal.ctx, "progressUpdates", updates);
+    return updates;
+  }
+
   return {
     milestone,
+    longFeed,
     finished: (project, values) =>
       milestone(project, { status: "done", actualDate: day(-3), ...values }),
     update: async ({ id }, { photos = 1, caption = "Footings are cast" } = {}) =>

@@ -31,10 +31,18 @@ const GalleryPage = ({ fileUrl, number, isCurrent, frame, stage }) => {
   return (
     <Animated.View style={[{ position: "absolute", top: 0 }, frame, zoomed]}>
       <View aria-hidden style={FILL_PARENT}>
-        <Photo fileUrl={fileUrl} label="" contentFit="contain" style={LAYER} onLoad={measure} />
+        <Photo
+          isEager
+          fileUrl={fileUrl}
+          label=""
+          contentFit="contain"
+          style={LAYER}
+          onLoad={measure}
+        />
       </View>
       {isCurrent && (
         <Photo
+          isEager
           isFullSize
           fileUrl={fileUrl}
           label={t("common.photos.numbered", { number })}

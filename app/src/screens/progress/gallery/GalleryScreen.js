@@ -2,6 +2,7 @@ import { fileUrl } from "@portal/domain/fields";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Modal, Platform, useWindowDimensions } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -20,6 +21,7 @@ const storedPhotos = (photoUrls) =>
 
 /** Takes `{photoUrls, index, caption}`. */
 const GalleryScreen = ({ route: { params = {} }, navigation }) => {
+  const { t } = useTranslation();
   const photoUrls = storedPhotos(params.photoUrls);
   const count = photoUrls.length;
   const [index, setIndex] = useState(() =>
@@ -50,7 +52,13 @@ const GalleryScreen = ({ route: { params = {} }, navigation }) => {
   }));
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+    <Modal
+      aria-label={t("progress.gallery.title")}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={close}
+    >
       <StatusBar style="light" />
       <GestureHandlerRootView style={{ flex: 1, overflow: "hidden" }}>
         <Animated.View style={[FILL_PARENT, { backgroundColor: "black" }, fading]} />

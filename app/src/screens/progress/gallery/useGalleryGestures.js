@@ -2,14 +2,12 @@ import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { reachOf, turnOf } from "../swipes";
 
 const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;
 const GLIDE = { duration: 220 };
 const CLOSING_DISTANCE = 130;
-const TURNING_DISTANCE = 80;
-// A flick counts as the distance that it would cover in this many seconds.
-const FLICK = 0.15;
 
 /** One drag turns the page, closes the gallery or moves a zoomed photo: its start decides which. */
 const useGalleryGestures = ({ index, count, width, height, onTurn, onClose }) => {
@@ -80,15 +78,13 @@ const useGalleryGestures = ({ index, count, width, height, onTurn, onClose }) =>
         slide.set(-index * width + translationX / (isPastEnd ? 3 : 1));
       }
     })
-    .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
-      const reachX = translationX + velocityX * FLICK;
-      const reachY = translationY + velocityY * FLICK;
+    .onEnd((release) => {
+      const reachY = reachOf(release.translationY, release.velocityY);
       if (purpose.get() === "close" && Math.abs(reachY) > CLOSING_DISTANCE) {
         scheduleOnRN(onClose);
         return;
       }
-      const turns = purpose.get() === "turn" && Math.abs(reachX) > TURNING_DISTANCE;
-      const next = clamp(index - (turns ? Math.sign(reachX) : 0), 0, count - 1);
+      const next = clamp(index + (purpose.get() === "turn" ? turnOf(release) : 0), 0, count - 1);
       drop.set(withTiming(0, GLIDE));
       slide.set(withTiming(-next * width, GLIDE));
       scheduleOnRN(onTurn, next);

@@ -1,0 +1,4 @@
+// A phone's lists draw only the rows around the screen.
+const OnceSeen = ({ children }) => children;
+
+export default OnceSeen;
