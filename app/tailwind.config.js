@@ -1,5 +1,13 @@
+const defaultTheme = require("tailwindcss/defaultTheme");
 const { colours, radii } = require("../domain/src/look.js");
 
+// Only text grows with a browser's text size, as on a phone.
+const spacing = Object.fromEntries(
+  Object.entries(defaultTheme.spacing).map(([name, size]) => [
+    name,
+    size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
+  ]),
+);
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
 
 module.exports = {
@@ -9,6 +17,7 @@ module.exports = {
   theme: {
     extend: {
       colors: colours,
+      spacing,
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, size]) => [name, `${size}px`]),
       ),

@@ -2,14 +2,14 @@ main {
   padding: 16px 20px 96px;
 }
 h1 {
-  font-size: 20px;
+  font-size: 1.25rem;
 }
 h2 {
   margin: 0 0 2px;
-  font-size: 17px;
+  font-size: 1.0625rem;
 }
 p {
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 section {
   margin-bottom: 16px;
@@ -25,7 +25,7 @@ summary {
   margin: 4px 0 -8px;
   padding: 12px 0;
   color: var(--action);
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
   cursor: pointer;
 }
@@ -44,7 +44,7 @@ summary {
 }
 .small {
   margin: 6px 0 0;
-  font-size: 12px;
+  font-size: 0.75rem;
 }
 .notice {
   margin: 8px 0 16px;
@@ -65,7 +65,7 @@ details .copyable div {
   border: 0;
 }
 .copyable dt {
-  font-size: 12px;
+  font-size: 0.75rem;
 }
 .copyable dd {
   font-variant-numeric: tabular-nums;
@@ -79,7 +79,7 @@ details .copyable div {
   padding: 0 8px;
   background: none;
   color: var(--action);
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 dd .copy {
   position: absolute;
@@ -127,7 +127,7 @@ label,
 legend {
   display: block;
   padding: 14px 0 6px;
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
 }
 .chip {
@@ -157,7 +157,7 @@ legend {
 }
 .fields > [type="file"] {
   padding: 6px;
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 ::file-selector-button {
   min-height: 36px;

@@ -6,7 +6,12 @@ body {
   background: var(--page);
   color: var(--ink);
   font:
-    16px/1.5 system-ui,
+    1rem/1.5 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -17,12 +22,12 @@ main {
 }
 h1 {
   margin: 0 0 8px;
-  font-size: 24px;
+  font-size: 1.5rem;
   line-height: 1.25;
 }
 h2 {
   margin: 32px 0 4px;
-  font-size: 20px;
+  font-size: 1.25rem;
   font-weight: 600;
 }
 p {
@@ -78,6 +83,6 @@ button:active,
   padding: 4px;
   background: var(--warn-tint);
   color: var(--warn);
-  font-size: 12px;
+  font-size: 0.75rem;
   text-align: center;
 }

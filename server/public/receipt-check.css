@@ -33,7 +33,7 @@
 }
 .verdict .amount {
   color: var(--ink);
-  font-size: 28px;
+  font-size: 1.75rem;
   font-weight: 700;
 }
 .bad .amount {
@@ -41,7 +41,7 @@
 }
 .verdict dl {
   margin: 0;
-  font-size: 15px;
+  font-size: 0.9375rem;
   text-align: left;
 }
 .verdict dl div {

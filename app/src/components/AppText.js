@@ -1,4 +1,6 @@
-import { Text } from "react-native";
+import { useContext } from "react";
+import TextGrowth from "../contexts/TextGrowth";
+import CappedText from "./CappedText";
 
 const VARIANTS = {
   title: "text-title font-bold",
@@ -25,9 +27,23 @@ const TONES = {
   busy: "text-busy",
 };
 
+// Type that is already large grows less, so that a crore amount still fits its line.
+const MOST_GROWTH = {
+  title: 1.35,
+  amount: 1.5,
+  section: 1.65,
+  header: 1.8,
+  button: 1.85,
+  row: 1.85,
+};
+
 /** On a grey fill use the `neutral` tone: `muted` is too faint there. */
 const AppText = ({ variant = "body", tone = "ink", className = "", ...rest }) => (
-  <Text className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...rest} />
+  <CappedText
+    maxFontSizeMultiplier={Math.min(useContext(TextGrowth), MOST_GROWTH[variant] ?? Infinity)}
+    className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    {...rest}
+  />
 );
 
 export default AppText;

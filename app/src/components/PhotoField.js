@@ -58,7 +58,7 @@ const PhotoField = ({ form, name, label, limit }) => {
               source={{ uri }}
               style={TILE}
               onError={() => dropMissing(uri)}
-              alt={t("common.photos.numbered", { number: index + 1 })}
+              accessibilityLabel={t("common.photos.numbered", { number: index + 1 })}
             />
             <View className="absolute -right-2 -top-2">
               <IconButton

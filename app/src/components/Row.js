@@ -2,6 +2,7 @@ import { colours } from "@portal/domain/look";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import AppText from "./AppText";
+import Beside from "./Beside";
 import Tappable from "./Tappable";
 
 /** `children` go under the detail, and `trailing` on the right. */
@@ -14,12 +15,11 @@ const Row = ({ icon: Icon, label, detail, trailing, children, hasChevron = true,
           <Icon size={22} color={colours.ink} strokeWidth={1.5} />
         </View>
       )}
-      <View className="flex-1 gap-0.5">
+      <Beside aside={trailing} room={100} className="flex-1 items-center">
         <AppText variant="row">{label}</AppText>
         {Boolean(detail) && <AppText tone="muted">{detail}</AppText>}
         {children}
-      </View>
-      {trailing}
+      </Beside>
       {rest.onPress && hasChevron && <ChevronRight size={16} color={colours.faint} />}
     </Surface>
   );

@@ -4,6 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import TextGrowth from "../contexts/TextGrowth";
 import AboveKeyboard from "./AboveKeyboard";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
@@ -28,25 +29,27 @@ const Screen = ({ title, actions, footer, children }) => {
 
   return (
     <View className="flex-1 bg-page">
-      {isTab ? (
-        <View className="px-5 pt-3">
-          <View className="min-h-11 flex-row items-center gap-2">
+      <TextGrowth value={1.3}>
+        {isTab ? (
+          <View className="px-5 pt-3">
+            <View className="min-h-11 flex-row items-center gap-2">
+              {heading}
+              {actions}
+            </View>
+            <UnitSwitcher />
+          </View>
+        ) : (
+          <View className="min-h-12 flex-row items-center gap-1 border-b border-fill px-2">
+            <IconButton
+              icon={ChevronLeft}
+              label={t("common.back")}
+              onPress={() => navigation.goBack()}
+            />
             {heading}
             {actions}
           </View>
-          <UnitSwitcher />
-        </View>
-      ) : (
-        <View className="min-h-12 flex-row items-center gap-1 border-b border-fill px-2">
-          <IconButton
-            icon={ChevronLeft}
-            label={t("common.back")}
-            onPress={() => navigation.goBack()}
-          />
-          {heading}
-          {actions}
-        </View>
-      )}
+        )}
+      </TextGrowth>
       <AboveKeyboard>
         <View className="flex-1">{children}</View>
         {Boolean(footer) && <StickyBar>{footer}</StickyBar>}

@@ -14,12 +14,13 @@ const SWEEP = ["#FFFFFF00", "#FFFFFFB0", "#FFFFFF00"];
 const ROW = ["mt-4 h-4 w-2/3 rounded-full", "mb-3 h-3 w-1/3 rounded-full"];
 const PHOTO = ["mt-2 h-56 rounded-photo", ...ROW];
 const SHAPES = {
+  row: ROW,
   rows: [ROW, ROW, ROW, ROW, ROW].flat(),
   summary: [["mt-2 h-40 rounded-card"], ROW, ROW, ROW].flat(),
   photos: [PHOTO, PHOTO].flat(),
 };
 
-/** Stands in for content that is loading. `shape` is rows, summary or photos. */
+/** Stands in for content that is loading. `shape` is rows, summary, photos, or row within a page. */
 const Skeleton = ({ shape = "rows" }) => {
   const { t } = useTranslation();
   const position = useSharedValue(-COLUMN_WIDTH);
@@ -33,7 +34,7 @@ const Skeleton = ({ shape = "rows" }) => {
     <View
       role="progressbar"
       aria-label={t("common.loading")}
-      className="gap-2 overflow-hidden px-5"
+      className={`gap-2 overflow-hidden ${shape === "row" ? "" : "px-5"}`}
     >
       {SHAPES[shape].map((bone, index) => (
         <View key={index} className={`bg-fill ${bone}`} />

@@ -8,7 +8,7 @@ const StatusPill = ({ status, label, tone = toneOf(status) }) => {
   const { t } = useTranslation();
   return (
     <View className="max-w-full flex-row">
-      <View className={`shrink rounded-full px-2.5 py-1 ${TINTS[tone]}`}>
+      <View className={`shrink rounded-card px-2.5 py-1 ${TINTS[tone]}`}>
         <AppText variant="tag" tone={tone}>
           {label ?? t(`common.status.${status}`)}
         </AppText>

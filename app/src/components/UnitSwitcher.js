@@ -22,7 +22,13 @@ const UnitSwitcher = () => {
         onPress={() => setIsOpen(true)}
         className="min-h-11 max-w-full flex-row items-center gap-1 self-start"
       >
-        <AppText variant="row" tone="neutral" numberOfLines={1} className="shrink">
+        <AppText
+          variant="row"
+          tone="neutral"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
           {name}
         </AppText>
         <ChevronDown size={18} color={colours.neutral} />

@@ -7,7 +7,7 @@ const STYLE = {
   borderRadius: radii.field,
   background: colours.page,
   color: colours.ink,
-  font: "1rem system-ui, sans-serif",
+  font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
 const WhenPicker = ({ label, mode, min, max, value, onChange }) => (

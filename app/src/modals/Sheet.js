@@ -1,13 +1,15 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { colours, radii } from "@portal/domain/look";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
 import InsideSheet from "../contexts/InsideSheet";
+import useOnScreen from "../hooks/useOnScreen";
+import Dialog from "./Dialog";
 
 const HANDLE_HEIGHT = 24;
 
@@ -46,19 +48,20 @@ const Sheet = ({ title, footer, onClose, children }) => {
     ({ nativeEvent }) =>
       setHeights((before) => ({ ...before, [part]: Math.ceil(nativeEvent.layout.height) }));
   const height = Math.min(tallest, HANDLE_HEIGHT + heights.head + heights.body + heights.foot);
-  const dismiss = () => (sheet.current?.dismiss(), true);
+  const dismiss = useCallback(() => sheet.current?.dismiss(), []);
 
+  // A browser's Back, or a tapped notification, may take away the screen that it belongs to.
+  const isOnScreen = useOnScreen();
   useEffect(() => {
-    sheet.current.present();
-    if (Platform.OS !== "android") return undefined;
-    const backButton = BackHandler.addEventListener("hardwareBackPress", dismiss);
-    return () => backButton.remove();
-  }, []);
+    if (isOnScreen) sheet.current.present();
+    else dismiss();
+  }, [isOnScreen, dismiss]);
 
   return (
     <BottomSheetModal
       ref={sheet}
       snapPoints={[height]}
+      stackBehavior="push"
       enableDynamicSizing={false}
       topInset={insets.top}
       accessible={false}
@@ -71,12 +74,12 @@ const Sheet = ({ title, footer, onClose, children }) => {
       onDismiss={onClose}
     >
       <InsideSheet value>
-        <View role="dialog" aria-label={title} aria-modal className="flex-1">
+        <Dialog label={title} onLeave={dismiss}>
           <View
             onLayout={measured("head")}
             className="flex-row items-center border-b border-fill pb-2 pl-5 pr-2"
           >
-            <AppText role="heading" variant="section" className="flex-1">
+            <AppText role="heading" variant="section" numberOfLines={3} className="flex-1">
               {title}
             </AppText>
             <IconButton icon={X} label={t("common.close")} onPress={dismiss} />
@@ -93,7 +96,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
           >
             {footer}
           </View>
-        </View>
+        </Dialog>
       </InsideSheet>
     </BottomSheetModal>
   );

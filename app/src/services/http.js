@@ -46,7 +46,7 @@ async function exchange({ refreshToken }) {
 }
 
 /** Replaces a refused access token. Callers that were refused together share one refresh. */
-export async function renewAccess(refusedToken) {
+async function renewAccess(refusedToken) {
   if (credentials.get()?.accessToken !== refusedToken) return;
   renewal ??= exchange(credentials.get()).finally(() => (renewal = null));
   await renewal;

@@ -8,6 +8,7 @@ import AppText from "../../components/AppText";
 import Callout from "../../components/Callout";
 import Tappable from "../../components/Tappable";
 import useAccount from "../../hooks/useAccount";
+import useTextScale from "../../hooks/useTextScale";
 import useWrite from "../../hooks/useWrite";
 import { shareLink } from "../../services/downloads";
 import { http } from "../../services/http";
@@ -23,7 +24,8 @@ const ArchiveCard = ({ pack, icon: Icon, onLeftOut }) => {
   const colour = button.isDisabled ? colours.faint : colours.action;
   return (
     <Tappable
-      className="flex-1 gap-1 rounded-card border border-hairline p-4"
+      className="shrink grow gap-1 rounded-card border border-hairline p-4"
+      style={{ flexBasis: 130 * useTextScale() }}
       aria-busy={button.isBusy}
       isDisabled={button.isBusy || button.isDisabled}
       onPress={() => run()}
@@ -49,7 +51,7 @@ const ArchiveCards = () => {
   const [leftOut, setLeftOut] = useState([]);
   return (
     <View className="mt-2 gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ArchiveCard pack="lender" icon={Landmark} onLeftOut={setLeftOut} />
         <ArchiveCard pack="all" icon={FolderDown} onLeftOut={setLeftOut} />
       </View>

@@ -31,7 +31,7 @@ const HomeHeader = ({ scrolled, home }) => {
       <Frost />
       <View className="flex-1">
         <Animated.View style={title}>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="title" numberOfLines={1}>
             {t("home.greeting", { name: user.name.split(" ")[0] })}
           </AppText>
         </Animated.View>

@@ -25,12 +25,10 @@ const JourneyCard = ({ data }) => {
     <Card className="gap-2" onPress={() => openScreen("Journey")}>
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
-          <AppText variant="detail" tone="muted">
-            {t("journey.positionOnHome", positionOf(current))}
-          </AppText>
+          <AppText tone="muted">{t("journey.positionOnHome", positionOf(current))}</AppText>
           <AppText variant="header">{t(`journey.headline.${current}`)}</AppText>
         </View>
-        <ChevronRight size={18} color={colours.faint} />
+        <ChevronRight size={16} color={colours.faint} />
       </View>
       <StepBar current={current} />
       <View className="flex-row flex-wrap items-center gap-2">

@@ -4,11 +4,15 @@ import { View } from "react-native";
 import AppText from "../../components/AppText";
 import SectionTitle from "../../components/SectionTitle";
 import StatusPill from "../../components/StatusPill";
+import useTextScale from "../../hooks/useTextScale";
 
 const DateTile = ({ label, day }) => {
   const { t } = useTranslation();
   return (
-    <View className="min-w-32 flex-1 gap-1 rounded-field bg-fill p-3">
+    <View
+      className="shrink grow gap-1 rounded-field bg-fill p-3"
+      style={{ flexBasis: 128 * useTextScale() }}
+    >
       <AppText variant="detail" tone="neutral">
         {label}
       </AppText>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Card from "../../components/Card";
 import StatusPill from "../../components/StatusPill";
+import { unbroken } from "../../utils/unbroken";
 import PayButton from "../payments/PayButton";
 import PendingPayment from "../payments/PendingPayment";
 import { dueLine, lateFeeLine } from "./billLines";
@@ -13,7 +14,7 @@ const DuesCard = ({ data: { oldest, unpaidCount, summary } }) => {
   const { t } = useTranslation();
   const lines = oldest
     ? [
-        `${oldest.label} · ${dueLine(oldest)}`,
+        `${oldest.label} · ${unbroken(dueLine(oldest))}`,
         lateFeeLine(oldest),
         unpaidCount > 1 &&
           t("maintenance.several", { bills: unpaidCount, amount: rupees(summary.outstanding) }),

@@ -2,6 +2,7 @@ import { rupees } from "@portal/domain/money";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
+import Beside from "../../components/Beside";
 import StatusPill from "../../components/StatusPill";
 import Tappable from "../../components/Tappable";
 import { openScreen } from "../../navigation/openScreen";
@@ -16,12 +17,9 @@ const InstalmentRow = ({ instalment }) => {
       className="gap-1 border-b border-fill py-4"
       onPress={() => openScreen("Instalment", { instalmentId: id })}
     >
-      <View className="flex-row items-start justify-between gap-4">
-        <AppText variant="row" className="flex-1">
-          {label}
-        </AppText>
-        <AppText variant="row">{rupees(amount)}</AppText>
-      </View>
+      <Beside room={140} aside={<AppText variant="row">{rupees(amount)}</AppText>}>
+        <AppText variant="row">{label}</AppText>
+      </Beside>
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1">
         <AppText tone="muted">{dueLabel(instalment)}</AppText>
         <InstalmentPill instalment={instalment} />

@@ -3,7 +3,9 @@ import PendingPayment from "./PendingPayment";
 /** An instalment's pending payment, or its rejected one while something is still owed. */
 const LatestPayment = ({ instalment: { pendingPaymentId, rejectedPaymentId, outstanding } }) => {
   const paymentId = pendingPaymentId ?? (outstanding > 0 ? rejectedPaymentId : null);
-  return paymentId ? <PendingPayment paymentId={paymentId} className="mt-3" /> : null;
+  return paymentId ? (
+    <PendingPayment paymentId={paymentId} wasRejected={!pendingPaymentId} className="mt-3" />
+  ) : null;
 };
 
 export default LatestPayment;

@@ -10,6 +10,7 @@ import Card from "../../components/Card";
 import Tappable from "../../components/Tappable";
 import useAccount from "../../hooks/useAccount";
 import { openScreen } from "../../navigation/openScreen";
+import { unbroken } from "../../utils/unbroken";
 import { dueLabel } from "./dueLabel";
 import InstalmentPill from "./InstalmentPill";
 import LatestPayment from "./LatestPayment";
@@ -44,7 +45,7 @@ const Owed = ({ next, summary }) => {
           <InstalmentPill instalment={next} />
         </View>
         <AppText variant="amount">{rupees(outstanding)}</AppText>
-        <AppText tone="muted">{`${next.label} · ${dueLabel(next)}`}</AppText>
+        <AppText tone="muted">{`${next.label} · ${unbroken(dueLabel(next))}`}</AppText>
         {tds?.toTaxOffice > 0 && <AppText tone="muted">{tdsNote(t, tds)}</AppText>}
         {summary.overdue > outstanding && (
           <AppText variant="label" tone="bad">

@@ -8,13 +8,15 @@ import { canResume, headlineOf, nextStepOf } from "./paymentWording";
 import usePayment from "./usePayment";
 
 /** Says why Pay is disabled, or why staff rejected the last payment, and opens that payment. */
-const PendingPayment = ({ paymentId, className }) => {
+const PendingPayment = ({ paymentId, wasRejected, className }) => {
   const { t } = useTranslation();
   const { data: payment } = usePayment(paymentId, MINUTE);
-  const headline = payment ? headlineOf(payment) : t("payments.inProgress");
+  const headline = payment
+    ? headlineOf(payment)
+    : t(wasRejected ? "payments.notConfirmed" : "payments.inProgress");
   return (
     <Callout
-      tone={payment?.status === "failed" ? "bad" : "warn"}
+      tone={wasRejected || payment?.status === "failed" ? "bad" : "warn"}
       title={payment?.isConfirming ? `${t("common.status.confirming")} · ${headline}` : headline}
       text={payment && nextStepOf(payment)}
       className={className}

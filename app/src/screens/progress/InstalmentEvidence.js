@@ -29,7 +29,7 @@ const InstalmentEvidence = ({ instalment }) => {
   return (
     <View>
       <SectionTitle>{t("progress.evidence.title")}</SectionTitle>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton="row">
         {({ letter, milestone, certificate }) => (
           <>
             {milestone && (

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Card from "../../components/Card";
+import useTextScale from "../../hooks/useTextScale";
 import PercentRing from "./PercentRing";
 
 const OverallCard = ({ overallPercent, items }) => {
@@ -10,9 +11,9 @@ const OverallCard = ({ overallPercent, items }) => {
   const [current] = having("inProgress");
   const ahead = current ?? having("pending")[0];
   return (
-    <Card className="mb-3 mt-1 flex-row items-center gap-4">
+    <Card className="mb-3 mt-1 flex-row flex-wrap items-center gap-4">
       <PercentRing percent={overallPercent} size={88} />
-      <View className="flex-1 gap-1">
+      <View className="shrink grow gap-1" style={{ flexBasis: 130 * useTextScale() }}>
         <AppText variant="header">{t("progress.overall")}</AppText>
         {items.length > 0 && (
           <AppText tone="muted">

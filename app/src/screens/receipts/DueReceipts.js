@@ -25,7 +25,7 @@ const DueReceipts = ({ kind, dueId }) => {
   return (
     <View>
       <SectionTitle>{t("receipts.title")}</SectionTitle>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton="row">
         {({ items }) =>
           items.some(isListed) ? (
             items.filter(isListed).map(row)

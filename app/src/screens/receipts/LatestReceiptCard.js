@@ -9,6 +9,7 @@ import AppText from "../../components/AppText";
 import Card from "../../components/Card";
 import StatusPill from "../../components/StatusPill";
 import { openScreen } from "../../navigation/openScreen";
+import { unbroken } from "../../utils/unbroken";
 
 const LatestReceiptCard = ({ data: { latest } }) => {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ const LatestReceiptCard = ({ data: { latest } }) => {
       <ReceiptIcon size={26} color={colours.ink} strokeWidth={1.5} />
       <View className="flex-1 gap-0.5">
         <AppText tone="muted">{t("receipts.latest")}</AppText>
-        <AppText variant="row">{`${rupees(latest.amount)} · ${dayLabel(latest.receivedOn)}`}</AppText>
+        <AppText variant="row">{`${rupees(latest.amount)} · ${unbroken(dayLabel(latest.receivedOn))}`}</AppText>
         {latest.reversedAt && <StatusPill status="reversed" />}
       </View>
       <ChevronRight size={16} color={colours.faint} />

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import AppText from "../../components/AppText";
+import Beside from "../../components/Beside";
 import StatusPill from "../../components/StatusPill";
 import Tappable from "../../components/Tappable";
 import { openScreen } from "../../navigation/openScreen";
@@ -15,12 +15,11 @@ const TicketRow = ({ ticket }) => {
       onPress={() => openScreen("Ticket", { ticketId: ticket.id })}
       className="gap-1 border-b border-fill py-4"
     >
-      <View className="flex-row items-start gap-3">
-        <AppText variant="row" numberOfLines={2} className="min-w-0 flex-1">
+      <Beside room={160} aside={<StatusPill status={ticket.status} />}>
+        <AppText variant="row" numberOfLines={2}>
           {ticket.subject}
         </AppText>
-        <StatusPill status={ticket.status} />
-      </View>
+      </Beside>
       {Boolean(body) && (
         <AppText tone="neutral" numberOfLines={2}>
           {isFromStaff ? t("tickets.fromStaff", { body }) : body}

@@ -2,8 +2,8 @@ import { groupOfKind } from "@portal/domain/tickets";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import AppText from "../../components/AppText";
+import Beside from "../../components/Beside";
 import IconButton from "../../components/IconButton";
 import Loaded from "../../components/Loaded";
 import Screen from "../../components/Screen";
@@ -42,12 +42,14 @@ const TicketScreen = ({ route }) => {
       <Loaded query={query}>
         {({ subject, status, history }) => (
           <>
-            <View className="flex-row items-center gap-3 border-b border-fill px-5 py-3">
-              <AppText role="heading" aria-level={2} variant="row" className="min-w-0 flex-1">
+            <Beside
+              aside={<StatusPill status={status} />}
+              className="items-center border-b border-fill px-5 py-3"
+            >
+              <AppText role="heading" aria-level={2} variant="row">
                 {subject}
               </AppText>
-              <StatusPill status={status} />
-            </View>
+            </Beside>
             <Thread ticket={ticket} />
             {showsHistory && (
               <HistorySheet history={history} onClose={() => setShowsHistory(false)} />
