@@ -1,0 +1,126 @@
+// Every screen and sheet of the app, as the demo's people reach them.
+import { openTab, shown, tap } from "./faces.js";
+
+const framed = (page) => page.frameLocator("iframe");
+const firstOf = (page, name) =>
+  page.getByRole("button", { name }).filter({ visible: true }).first();
+
+const link = (path) => (page, portal) => page.goto(`${portal.url}/app/${path}`);
+const tab = (name) => (page) => openTab(page, name);
+const press = (name, role) => (page) => tap(page, name, role);
+const pressFirst = (name) => (page) => firstOf(page, name).click();
+const pressInFrame = (name) => (page) => tap(framed(page), name);
+const type = (label, text) => (page) => page.getByLabel(label).fill(text);
+const back = press("Back");
+const close = press("Close");
+
+async function receiptCheck(page, portal) {
+  const receipts = portal.ctx.db.selectFrom("receipts").select("checkToken");
+  const { checkToken } = await receipts.where("checkToken", "is not", null).executeTakeFirst();
+  await page.goto(`${portal.url}/r/${checkToken}`);
+}
+
+/** The `steps` lead on from the last stop to one that shows `text`. */
+const stop = (text, ...steps) => ({ steps, shows: (page) => shown(page, text) });
+const framedStop = (text, ...steps) => ({ steps, shows: (page) => shown(framed(page), text) });
+
+export const WALKS = {
+  "someone signed out": {
+    stops: [
+      stop("Send code"),
+      stop("Demo code", type("Mobile number", "9000000009"), press("Send code")),
+      stop("How can we help?", press("No code? Contact us")),
+      stop("₹", receiptCheck),
+    ],
+  },
+  "a buyer who pays": {
+    number: 9000000001,
+    stops: [
+      stop("Next instalment"),
+      stop("To pay", tab("Payments")),
+      stop("Before GST", press(/^Parking/)),
+      stop("Amount to pay", press("Pay")),
+      framedStop("Open a UPI app", press("Pay ₹60,000")),
+      stop("Withdraw this payment?", press("Withdraw")),
+      framedStop("Send for checking", close, pressInFrame("I have paid")),
+      framedStop("Simulated checkout", pressInFrame("Close"), pressInFrame("Pay online")),
+      stop("₹60,000 received", pressInFrame("Approve payment")),
+      framedStop("1 of 1", press("View receipt")),
+      stop(/in all$/, link("receipts")),
+      stop("Outstanding today", press("Statement")),
+      stop("Show statement", press("Choose dates", "radio")),
+    ],
+  },
+  "a buyer who follows the work": {
+    number: 9000000002,
+    stops: [
+      stop("Overall construction", tab("Progress")),
+      stop("Updates from the site", press(/^Roof slab/)),
+      { steps: [pressFirst(/^Photo 1 of/)], shows: (page) => page.getByRole("dialog") },
+      stop("Every step", link("journey")),
+      stop("Download all", back, tab("Documents")),
+      framedStop(/^1 of \d/, press(/^Agreement for sale/)),
+      stop("Ask a question", link("help/queries")),
+      stop("Subject", press("Ask a question")),
+      stop("Mark all read", link("notifications")),
+      stop("Sign out", back, tab("Profile")),
+      stop("What the app calls you", press("Name and email")),
+      stop("Always on", back, press("Notification settings")),
+      stop("What is erased", back, press("Request data deletion")),
+      stop("Request deletion?", press("Request data deletion")),
+    ],
+  },
+  "a buyer who withholds TDS": {
+    number: 9000000104,
+    stops: [
+      stop("We could not confirm"),
+      stop("Start again", press("View payment")),
+      stop("TDS not yet credited", back, press(/^Next instalment/)),
+      stop("Acknowledgement number", press(/TDS proof/)),
+    ],
+  },
+  "a buyer offered possession": {
+    number: 9000000006,
+    stops: [stop("Times are Indian time.", link("journey/inspection"))],
+  },
+  "a resident": {
+    number: 9000000003,
+    stops: [
+      stop("Maintenance dues"),
+      stop("Your homes", press(/Switch home/)),
+      stop("Payment history and receipts", close, tab("Bills")),
+      stop("Outstanding", pressFirst(/^\w{3} \d{4}/)),
+      stop("New request", link("help/requests")),
+      stop(/The pipe drips/, press(/^Leak under/)),
+      stop("Status history", press("Status history")),
+    ],
+  },
+  "a resident in the community": {
+    number: 9000000005,
+    stops: [
+      stop("Sorting waste", tab("Notices")),
+      stop(/^Posted /, press(/Sorting waste/)),
+      stop("Pre-approve a guest", close, tab("Visitors")),
+      stop("Share pass", press(/Show pass/)),
+      stop("Create pass", close, press("Pre-approve a guest")),
+      stop(/vehicles registered/, back, tab("Home"), press("Vehicles")),
+      stop("Edit vehicle", press(/Maruti Baleno/)),
+      stop("The gate will no longer", press("Delete vehicle")),
+      stop(/^First choice of homes/, link("offers")),
+      stop("Your reward points", back, press("Referrals and rewards")),
+      stop("Project of interest", press("Refer a friend")),
+      stop("Yoga on the lawn", back, back, press("Events and contests")),
+      stop("Enter the contest", press(/Best balcony garden/)),
+      stop("Winners", back, press("Past", "radio"), press(/Rangoli contest/)),
+    ],
+  },
+  "a guard": {
+    number: 9000000004,
+    stops: [
+      stop("Nobody is at the gate"),
+      stop("Ask the resident", press("New visitor")),
+      stop("Check pass", back, tab("Pass")),
+      stop("Maruti Baleno", tab("Vehicles"), type("Number plate", "1234")),
+    ],
+  },
+};
