@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { POLL_INTERVAL } from "../../constants/settings";
 import useAccount from "../../hooks/useAccount";
 import useServerData from "../../hooks/useServerData";
@@ -12,16 +12,14 @@ const GateCall = () => {
   const { t } = useTranslation();
   const { units } = useAccount();
   const [closedIds, setClosedIds] = useState([]);
+  const [openedAt] = useState(Date.now);
   const isResident = units.some(({ role }) => role === "resident");
-  const { data, isFetchedAfterMount, isSuccess } = useServerData(
-    isResident && "/me/waiting-visitors",
-    {
-      refetchOnMount: "always",
-      refetchInterval: ({ state }) => state.data?.items.length > 0 && POLL_INTERVAL,
-    },
-  );
+  const { data, dataUpdatedAt } = useServerData(isResident && "/me/waiting-visitors", {
+    refetchOnMount: "always",
+    refetchInterval: ({ state }) => state.data?.items.length > 0 && POLL_INTERVAL,
+  });
   // Whoever was waiting when the app last ran has probably gone.
-  const isCurrent = isFetchedAfterMount && isSuccess;
+  const isCurrent = data && dataUpdatedAt >= openedAt;
   const waiting = isCurrent ? data.items.filter(({ id }) => !closedIds.includes(id)) : [];
   const isOpen = waiting.length > 0;
 
@@ -40,8 +38,11 @@ const GateCall = () => {
       title={t("visitors.atGate")}
       onClose={() => setClosedIds(data.items.map(({ id }) => id))}
     >
-      {waiting.map((visitor) => (
-        <WaitingVisitor key={visitor.id} visitor={visitor} place={placeOf(visitor)} />
+      {/* The sheet grows upwards, so a newcomer on top moves no button from under a thumb. */}
+      {[...waiting].reverse().map((visitor, index) => (
+        <View key={visitor.id} className={index > 0 ? "border-t border-hairline pt-4" : ""}>
+          <WaitingVisitor visitor={visitor} place={placeOf(visitor)} />
+        </View>
       ))}
     </Sheet>
   );

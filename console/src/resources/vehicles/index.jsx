@@ -30,7 +30,7 @@ const list = (
     <Col source="colour" />
     <Col source="unitLabel" label="Unit" render={home} />
     <Col source="projectName" label="Project" />
-    <Col label="Actions" render={removal} />
+    <Col label="Actions" render={removal} align="right" />
   </RecordTable>
 );
 

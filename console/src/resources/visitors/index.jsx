@@ -1,10 +1,11 @@
 import Visitor from "@mui/icons-material/EmojiPeopleOutlined";
 import { instantLabel } from "@portal/domain/dates";
+import { phoneLabel } from "@portal/domain/phones";
 import { visitorState } from "@portal/domain/visitors";
-import { FileLinkField, InstantField, PhoneField, StatusChip } from "../../kit/fields.jsx";
+import { FileLinkField, InstantField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
-import { TwoLines } from "../tickets/TwoLines.jsx";
+import { Lines } from "../../kit/text.jsx";
 
 const TABS = {
   All: {},
@@ -13,12 +14,17 @@ const TABS = {
   Expired: { status: "expired" },
 };
 
-const who = ({ name, purpose }) => <TwoLines top={name} under={purpose} />;
-const where = ({ unitLabel, projectName }) => <TwoLines top={unitLabel} under={projectName} />;
+const UNBROKEN = { whiteSpace: "nowrap" };
+
+const who = ({ name, purpose, phone }) => (
+  <Lines first={name} second={`${purpose} · ${phoneLabel(phone)}`} />
+);
+const where = ({ unitLabel, projectName }) => <Lines first={unitLabel} second={projectName} />;
 const stay = ({ checkedInAt, checkedOutAt }) => (
-  <TwoLines
-    top={checkedInAt && instantLabel(checkedInAt)}
-    under={checkedOutAt && `Left ${instantLabel(checkedOutAt)}`}
+  <Lines
+    sx={UNBROKEN}
+    first={checkedInAt && instantLabel(checkedInAt)}
+    second={checkedOutAt && `Left ${instantLabel(checkedOutAt)}`}
   />
 );
 
@@ -31,7 +37,6 @@ const list = (
   >
     <Col source="createdAt" label="Added" field={InstantField} />
     <Col source="name" label="Visitor" render={who} />
-    <Col source="phone" label="Mobile number" field={PhoneField} />
     <Col source="unitLabel" label="Unit" render={where} />
     <Col source="status" render={(visitor) => <StatusChip status={visitorState(visitor)} />} />
     <Col source="checkedInAt" label="Came in" render={stay} disableSort />

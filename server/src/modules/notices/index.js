@@ -7,7 +7,7 @@ import { newestFirst, pageQuery } from "#platform/paging";
 import { firstOrNotFound } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { editNotice, postNotice, removeNotice } from "./service.js";
+import { editNotice, markRead, postNotice, removeNotice } from "./service.js";
 
 const facility = staffWith("facility", "projects");
 
@@ -75,11 +75,7 @@ const routes = [
     response: shapes.done,
     async handler({ ctx, booking, params }) {
       await noticeFor(ctx, booking, params.id);
-      await ctx.db
-        .insertInto("noticeReads")
-        .values({ userId: booking.userId, noticeId: params.id })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+      await markRead(ctx, booking.userId, params.id);
     },
   },
   ...resourceRoutes({

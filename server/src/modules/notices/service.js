@@ -25,3 +25,10 @@ export async function removeNotice(ctx, notice) {
   await retract(ctx, residentsOf(notice), linkTo(notice));
   await announce(ctx, residentsOf(notice));
 }
+
+export const markRead = (ctx, userId, noticeId) =>
+  ctx.db
+    .insertInto("noticeReads")
+    .values({ userId, noticeId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
