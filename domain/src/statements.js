@@ -78,7 +78,7 @@ const refund = (row) =>
 const net = (entries) => sumOf(entries, ({ debit, credit }) => debit - credit);
 
 function withBalances(entries, balance) {
-  return entries.map((each) => ({ ...each, balance: (balance += each.debit - each.credit) }));
+  return entries.map((each) => ({ balance: (balance += each.debit - each.credit), ...each }));
 }
 
 // Undated instalments come last. The sort is stable, so a day's charges precede its payments.

@@ -93,7 +93,7 @@ create table receipts (
   constraint receipts_number_unique unique (project_id, number),
   unique (project_id, financial_year, serial)
 );
-create index on receipts (booking_id);
+create index on receipts (booking_id, issued_at);
 create index on receipts (issued_at);
 
 create table reversals (

@@ -40,7 +40,11 @@ export async function insertRows(ctx, table, rows, returning = ["id"]) {
 }
 
 /** `column in values`, as one parameter, so that the list may be empty or very long. */
-export const isAmong = (column, values) => sql`${sql.ref(column)} = any(${values})`;
+export const isAmong = (column, values) =>
+  // PostgreSQL keeps its plan for one value, and plans a list afresh every time.
+  values.length === 1
+    ? sql`${sql.ref(column)} = ${values[0]}`
+    : sql`${sql.ref(column)} = any(${values})`;
 
 /** A pattern for `ilike` that finds `text` anywhere, with its wildcards taken literally. */
 export const containing = (text) => `%${text.replace(/[\\%_]/g, "\\$&")}%`;
@@ -48,6 +52,9 @@ export const containing = (text) => `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 export async function countOf(query) {
   return (await query.select(sql`count(*)`.as("count")).executeTakeFirst()).count;
 }
+
+/** `{...row, ...fields}`, which Node 20 does ten times as slowly. For the rows of busy lists. */
+export const extended = (row, fields) => Object.assign({}, row, fields);
 
 export function groupBy(rows, key) {
   const groups = new Map();

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import * as z from "zod";
 import { duesOf } from "@portal/domain/bills";
 import {
@@ -9,6 +10,8 @@ import {
   summarise,
 } from "@portal/domain/dues";
 import { isResident, unitMember } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 export const billCore = z.object({
@@ -25,13 +28,13 @@ export const billCore = z.object({
   status: z.enum(BILL_STATUSES),
 });
 
-export const presentBill = (row, today) => ({
-  ...row,
-  lateFeeCharged: lateFeeCharged(row, today),
-  payable: payableOn(row, today),
-  outstanding: outstandingOn(row, today),
-  status: billStatus(row, today),
-});
+export const presentBill = (row, today) =>
+  extended(row, {
+    lateFeeCharged: lateFeeCharged(row, today),
+    payable: payableOn(row, today),
+    outstanding: outstandingOn(row, today),
+    status: billStatus(row, today),
+  });
 
 const billShape = billCore.extend({ unitId: shapes.id, pendingPaymentId: shapes.id.nullable() });
 
@@ -42,25 +45,23 @@ const summary = z.object({
   overdue: shapes.paise,
 });
 
-/** A booking's bills, latest month first. */
-async function billsOf({ ctx, booking: { bookingId, unitId } }) {
-  const rows = await ctx.db
+const pendingPaymentId = sql`(select id from payments where target_id = dues.id and status = 'pending')`;
+
+const billRows = compiledOnce((ctx, { bookingId }) =>
+  ctx.db
     .selectFrom("dues")
-    .selectAll()
-    .select((query) =>
-      query
-        .selectFrom("payments")
-        .select("id")
-        .whereRef("targetId", "=", "dues.id")
-        .where("status", "=", "pending")
-        .as("pendingPaymentId"),
-    )
+    .select(["id", "label", "period", "amount", "lateFee", "paidAmount", "paidOnTime", "dueDate"])
+    .select(pendingPaymentId.as("pendingPaymentId"))
     .where((due) => due.and({ bookingId, kind: "bill" }))
-    .orderBy("period", "desc")
-    .execute();
+    .orderBy("period", "desc"),
+);
+
+/** A booking's bills, latest month first. */
+async function billsOf({ ctx, booking }) {
+  const rows = await billRows(ctx, booking);
   const today = ctx.clock.today();
   return {
-    items: rows.map((row) => presentBill({ ...row, unitId }, today)),
+    items: rows.map((row) => presentBill({ unitId: booking.unitId, ...row }, today)),
     summary: summarise(rows, today),
   };
 }

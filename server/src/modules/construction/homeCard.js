@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import * as z from "zod";
 import { isResident } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import * as shapes from "#platform/shapes";
 import { isNewTo, isOwnMilestone } from "./queries.js";
 import { updateShape } from "./shapes.js";
@@ -11,6 +12,30 @@ const updatesFor = (ctx, booking) =>
     .innerJoin("milestones", "milestones.id", "progressUpdates.milestoneId")
     .where(isOwnMilestone(booking));
 
+const newestFor = (ctx, booking) =>
+  updatesFor(ctx, booking).orderBy("postedAt", "desc").limit(sql.lit(1));
+
+const summaries = compiledOnce((ctx, booking) =>
+  ctx.db
+    .selectFrom("projects")
+    .select([
+      "overallPercent",
+      updatesFor(ctx, booking)
+        .select(sql`count(*)`.as("count"))
+        .where(isNewTo(ctx, booking.userId))
+        .as("newCount"),
+      newestFor(ctx, booking)
+        .select(sql`photo_urls[1]`.as("url"))
+        .where(sql`cardinality(photo_urls) > 0`)
+        .as("photoUrl"),
+    ])
+    .where("id", "=", booking.projectId),
+);
+
+const latestUpdates = compiledOnce((ctx, booking) =>
+  newestFor(ctx, booking).selectAll("progressUpdates").select("milestones.title as milestoneTitle"),
+);
+
 export const progressCard = {
   when: (booking) => !isResident(booking),
   shape: z.object({
@@ -20,29 +45,10 @@ export const progressCard = {
     latest: updateShape.extend({ milestoneTitle: shapes.text }).nullable(),
   }),
   async load({ ctx, booking }) {
-    const updates = updatesFor(ctx, booking);
-    const newest = updates.orderBy("postedAt", "desc").limit(1);
-    const [summary, latest] = await Promise.all([
-      ctx.db
-        .selectFrom("projects")
-        .select([
-          "overallPercent",
-          updates
-            .select(sql`count(*)`.as("count"))
-            .where(isNewTo(ctx, booking.userId))
-            .as("newCount"),
-          newest
-            .select(sql`photo_urls[1]`.as("url"))
-            .where(sql`cardinality(photo_urls) > 0`)
-            .as("photoUrl"),
-        ])
-        .where("id", "=", booking.projectId)
-        .executeTakeFirst(),
-      newest
-        .selectAll("progressUpdates")
-        .select("milestones.title as milestoneTitle")
-        .executeTakeFirst(),
+    const [[summary], [latest = null]] = await Promise.all([
+      summaries(ctx, booking),
+      latestUpdates(ctx, booking),
     ]);
-    return { ...summary, latest: latest ?? null };
+    return { latest, ...summary };
   },
 };

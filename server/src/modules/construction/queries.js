@@ -1,8 +1,10 @@
 import { sql } from "kysely";
 import { isRunningLate, NEW_FOR_DAYS } from "@portal/domain/construction";
 import { DAY } from "@portal/domain/dates";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended } from "#platform/queries";
 
-const GLIMPSE = 4;
+const GLIMPSE = sql.lit(4);
 
 const dateChanges = sql`(
   select coalesce(json_agg(json_build_object(
@@ -24,10 +26,10 @@ const latestPhotoUrls = sql`array(
   order by recent.posted_at desc, photo.place limit ${GLIMPSE})`;
 
 /** Whether the `progressUpdates` row in hand is new to this person. */
-export const isNewTo = (ctx, userId) => sql`progress_updates.posted_at > greatest(
-  ${ctx.clock.after(-NEW_FOR_DAYS * DAY)}::timestamptz,
-  (select seen_until from milestone_visits
-    where user_id = ${userId} and milestone_id = progress_updates.milestone_id))`;
+export const isNewTo = (ctx, userId) => sql`(
+  progress_updates.posted_at > ${ctx.clock.after(-NEW_FOR_DAYS * DAY)} and not exists (
+    select from milestone_visits where user_id = ${userId}
+      and milestone_id = progress_updates.milestone_id and seen_until >= progress_updates.posted_at))`;
 
 /** A buyer's own are those of the whole project and those of their tower. */
 export const isOwnMilestone = ({ projectId, tower }) =>
@@ -45,19 +47,20 @@ export const picturedMilestones = (ctx) =>
     overUpdates(sql`coalesce(sum(cardinality(photo_urls)), 0)`).as("photoCount"),
   ]);
 
-export const timelineOf = (ctx, booking) =>
+export const timelineOf = compiledOnce((ctx, booking) =>
   picturedMilestones(ctx)
     .select(overUpdates(sql`count(*)`, isNewTo(ctx, booking.userId)).as("newCount"))
     .where(isOwnMilestone(booking))
     .orderBy("order")
     .orderBy("plannedDate")
-    .orderBy("id");
+    .orderBy("id"),
+);
 
-export const presentMilestone = (row, ctx) => ({
-  ...row,
-  isLate: isRunningLate(row, ctx.clock.today()),
-  dateChanges: row.dateChanges.map((change) => ({
-    ...change,
-    changedAt: new Date(change.changedAt),
-  })),
-});
+export const presentMilestone = (row, ctx) =>
+  extended(row, {
+    isLate: isRunningLate(row, ctx.clock.today()),
+    dateChanges: row.dateChanges.map((change) => ({
+      ...change,
+      changedAt: new Date(change.changedAt),
+    })),
+  });

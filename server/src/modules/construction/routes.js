@@ -32,7 +32,7 @@ export const routes = [
     access: unitMember,
     response: shapes.listOf(timelineShape, { overallPercent: shapes.count }),
     handler: async ({ ctx, booking }) => ({
-      items: (await timelineOf(ctx, booking).execute()).map((row) => presentMilestone(row, ctx)),
+      items: (await timelineOf(ctx, booking)).map((row) => presentMilestone(row, ctx)),
       overallPercent: (await rowById(ctx, "projects", booking.projectId)).overallPercent,
     }),
   },

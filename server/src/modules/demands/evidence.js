@@ -4,6 +4,7 @@ import { MILESTONE_STATUSES } from "@portal/domain/construction";
 import { allowIf, unitOwner } from "#modules/access/service";
 import { picturedMilestones } from "#modules/construction/service";
 import { documentShape, documentsOf } from "#modules/documents/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
@@ -16,6 +17,18 @@ const milestoneShape = z.object({
   photoCount: shapes.count,
   latestPhotoUrls: z.array(shapes.text),
 });
+
+const demandsFor = compiledOnce((ctx, { id, bookingId }) =>
+  ctx.db
+    .selectFrom("demands")
+    .select("documentId")
+    .where("bookingId", "=", bookingId)
+    .where(sql`${id} = any(due_ids)`),
+);
+
+const milestonesFor = compiledOnce((ctx, { milestoneId }) =>
+  picturedMilestones(ctx).where("id", "=", milestoneId),
+);
 
 export const evidenceRoute = {
   method: "GET",
@@ -30,15 +43,10 @@ export const evidenceRoute = {
   async handler({ ctx, booking, params }) {
     const { id, bookingId, milestoneId } = await rowById(ctx, "dues", params.id);
     allowIf(bookingId === booking.bookingId);
-    const [documents, demand, milestone] = await Promise.all([
+    const [documents, [demand], [milestone]] = await Promise.all([
       documentsOf(ctx, booking),
-      ctx.db
-        .selectFrom("demands")
-        .select("documentId")
-        .where("bookingId", "=", bookingId)
-        .where(sql`${id} = any(due_ids)`)
-        .executeTakeFirst(),
-      picturedMilestones(ctx).where("id", "=", milestoneId).executeTakeFirst(),
+      demandsFor(ctx, { id, bookingId }),
+      milestonesFor(ctx, { milestoneId }),
     ]);
     const newest = (paper, isMatch) =>
       documents.find((each) => each.paper === paper && isMatch(each));

@@ -1,7 +1,8 @@
 import * as z from "zod";
 import { fileUrlOf } from "@portal/domain/fields";
 import { unitOwner } from "#modules/access/service";
-import { groupBy, isAmong } from "#platform/queries";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended, groupBy, isAmong } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { missingPapersSql } from "./expected.js";
 import { documentShape, documentsOf, receiptsAsDocuments } from "./service.js";
@@ -19,23 +20,31 @@ const listedShape = documentShape.extend({
   reversedAt: shapes.instant.nullish(),
 });
 
-async function withVersions(ctx, documents) {
-  const rows = await ctx.db
+const versionRows = compiledOnce((ctx, { ids }) =>
+  ctx.db
     .selectFrom("documentVersions")
     .selectAll()
-    .where(
-      isAmong(
-        "documentId",
-        documents.map((document) => document.id),
-      ),
-    )
-    .orderBy("replacedAt", "desc")
-    .execute();
+    .where(isAmong("documentId", ids))
+    .orderBy("replacedAt", "desc"),
+);
+
+const expectations = compiledOnce((ctx, { bookingId }) =>
+  ctx.db.selectFrom("bookings").select(missingPapersSql.as("expected")).where("id", "=", bookingId),
+);
+
+async function listDocuments({ ctx, booking }) {
+  const [documents, receipts, [{ expected }]] = await Promise.all([
+    documentsOf(ctx, booking),
+    receiptsAsDocuments(ctx, booking),
+    expectations(ctx, booking),
+  ]);
+  const earlier = await versionRows(ctx, { ids: documents.map((document) => document.id) });
   const versions = groupBy(
-    rows.map((row) => ({ ...row, fileUrl: fileUrlOf(row.fileId) })),
+    earlier.map((row) => extended(row, { fileUrl: fileUrlOf(row.fileId) })),
     "documentId",
   );
-  return documents.map((each) => ({ ...each, earlierVersions: versions.get(each.id) ?? [] }));
+  const withVersions = (each) => extended(each, { earlierVersions: versions.get(each.id) ?? [] });
+  return { items: [...documents, ...receipts].map(withVersions), expected };
 }
 
 export const routes = [
@@ -45,17 +54,6 @@ export const routes = [
     summary: "List a unit's documents and receipts, and the papers still expected",
     access: unitOwner,
     response: shapes.listOf(listedShape, { expected: z.array(shapes.text) }),
-    async handler({ ctx, booking }) {
-      const [documents, receipts, { expected }] = await Promise.all([
-        documentsOf(ctx, booking),
-        receiptsAsDocuments(ctx, booking),
-        ctx.db
-          .selectFrom("bookings")
-          .select(missingPapersSql.as("expected"))
-          .where("id", "=", booking.bookingId)
-          .executeTakeFirst(),
-      ]);
-      return { items: await withVersions(ctx, [...documents, ...receipts]), expected };
-    },
+    handler: listDocuments,
   },
 ];

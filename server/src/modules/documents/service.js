@@ -4,7 +4,8 @@ import { DAY } from "@portal/domain/dates";
 import { DOCUMENT_GROUPS, DOCUMENT_TYPES, PAPERS, typeOfGroup } from "@portal/domain/documents";
 import { fileUrlOf } from "@portal/domain/fields";
 import { scopeFiles } from "#modules/files/service";
-import { insertRows } from "#platform/queries";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended, insertRows } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 const NEW_FOR = 30 * DAY;
@@ -53,47 +54,46 @@ export async function fileDocuments(ctx, documents) {
 
 const isNewSql = (ctx, userId) =>
   sql`paper.uploaded_at > ${ctx.clock.after(-NEW_FOR)} and not exists (
-    select from file_openings where file_id = paper.file_id and user_id = ${userId ?? null})`;
+    select from file_openings where file_id = paper.file_id and user_id = ${userId})`;
 
-async function listed(ctx, booking, papers) {
-  const rows = await ctx.db
-    .selectFrom(papers.as("paper"))
-    .innerJoin("files", "files.id", "paper.fileId")
-    .selectAll("paper")
-    .select(["files.mime", isNewSql(ctx, booking.userId).as("isNew")])
-    .where("paper.bookingId", "=", booking.bookingId ?? booking.id)
-    .orderBy("uploadedAt", "desc")
-    .orderBy("title", "desc")
-    .execute();
-  return rows.map((row) => {
-    const group = PAPERS[row.paper]?.group ?? "receipt";
-    const fileUrl = fileUrlOf(row.fileId);
-    return { ...row, unitId: booking.unitId, group, type: typeOfGroup(group), fileUrl };
-  });
+/** A function that lists a booking's rows of `papersOf(ctx)`. `booking` may be a membership. */
+function listing(papersOf) {
+  const rowsOf = compiledOnce((ctx, { bookingId, userId }) =>
+    ctx.db
+      .selectFrom(papersOf(ctx).as("paper"))
+      .innerJoin("files", "files.id", "paper.fileId")
+      .selectAll("paper")
+      .select(["files.mime", isNewSql(ctx, userId).as("isNew")])
+      .where("paper.bookingId", "=", bookingId)
+      .orderBy("uploadedAt", "desc")
+      .orderBy("title", "desc"),
+  );
+  return async (ctx, { id, bookingId = id, userId = null, unitId }) =>
+    (await rowsOf(ctx, { bookingId, userId })).map((row) => {
+      const group = PAPERS[row.paper]?.group ?? "receipt";
+      const fileUrl = fileUrlOf(row.fileId);
+      return extended(row, { unitId, group, type: typeOfGroup(group), fileUrl });
+    });
 }
 
-/** What a booking's owners see now, newest first, without receipts. `booking` may be a membership. */
-export const documentsOf = (ctx, booking) =>
-  listed(ctx, booking, ctx.db.selectFrom("bookingDocuments").selectAll());
+/** What a booking's owners see now, newest first, without receipts. */
+export const documentsOf = listing((ctx) => ctx.db.selectFrom("bookingDocuments").selectAll());
 
 /** The purchase's receipts, in the shape of documents. */
-export const receiptsAsDocuments = (ctx, booking) =>
-  listed(
-    ctx,
-    booking,
-    ctx.db
-      .selectFrom("receipts")
-      .innerJoin("payments", "payments.id", "receipts.paymentId")
-      .select([
-        "receipts.id",
-        "receipts.bookingId",
-        "receipts.fileId",
-        "receipts.paymentId",
-        "receipts.issuedAt as uploadedAt",
-        "payments.amount",
-        "payments.reversedAt",
-        sql.lit("receipt").as("paper"),
-        sql`'Receipt ' || receipts.number`.as("title"),
-      ])
-      .where("targetType", "=", "instalment"),
-  );
+export const receiptsAsDocuments = listing((ctx) =>
+  ctx.db
+    .selectFrom("receipts")
+    .innerJoin("payments", "payments.id", "receipts.paymentId")
+    .select([
+      "receipts.id",
+      "payments.bookingId",
+      "receipts.fileId",
+      "receipts.paymentId",
+      "receipts.issuedAt as uploadedAt",
+      "payments.amount",
+      "payments.reversedAt",
+      sql.lit("receipt").as("paper"),
+      sql`'Receipt ' || receipts.number`.as("title"),
+    ])
+    .where("targetType", "=", "instalment"),
+);

@@ -6,6 +6,8 @@ import { tdsSplit, tdsStillOwed } from "@portal/domain/tds";
 import { expectedPossessionSql } from "#modules/bookings/service";
 import { creditOf, creditSql } from "#modules/ledger/service";
 import { tdsRule } from "#modules/paymentRules/service";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended } from "#platform/queries";
 import { presentInstalment } from "./service.js";
 
 const expectedDate = sql`case when step = 'possession' then (
@@ -32,31 +34,34 @@ function tdsOf(instalment, booking, rule) {
   return { rate: rule.rate, amount: tds, credited, inReview, ...owed };
 }
 
-/** Dated instalments in date order, then the rest in the plan's order, with their totals. */
-export async function ownersSchedule(ctx, booking) {
-  const { bookingId, unitId, gstRate } = booking;
-  const [today, rule] = [ctx.clock.today(), await tdsRule(ctx)];
-  const rows = await ctx.db
+const instalmentRows = compiledOnce((ctx, { bookingId }, hasTds) =>
+  ctx.db
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
     .select(["dues.id", "label", "amount", "paidAmount", "dueDate", "milestoneId", "step"])
     .select([expectedDate.as("expectedDate"), creditSql(bookingId, "instalment").as("credit")])
     .select([pendingPaymentId.as("pendingPaymentId"), rejectedPaymentId.as("rejectedPaymentId")])
-    .$if(booking.price >= rule.threshold, (query) =>
+    .$if(hasTds, (query) =>
       query.select([tdsCredited.as("tdsCredited"), tdsInReview.as("tdsInReview")]),
     )
     .where("dues.bookingId", "=", bookingId)
     .where("kind", "=", "instalment")
     .orderBy("dueDate")
-    .orderBy("dues.seq")
-    .execute();
+    .orderBy("dues.seq"),
+);
+
+/** Dated instalments in date order, then the rest in the plan's order, with their totals. */
+export async function ownersSchedule(ctx, booking) {
+  const { bookingId, unitId, gstRate } = booking;
+  const [today, rule] = [ctx.clock.today(), await tdsRule(ctx)];
+  const rows = await instalmentRows(ctx, booking, booking.price >= rule.threshold);
   const items = rows.map((row) => {
     const instalment = presentInstalment(row, today);
     const { gst } = gstSplit(row.amount, gstRate);
-    return { ...instalment, unitId, gstRate, gst, tds: tdsOf(instalment, booking, rule) };
+    return extended(instalment, { unitId, gstRate, gst, tds: tdsOf(instalment, booking, rule) });
   });
   const credit = rows[0]?.credit ?? (await creditOf(ctx, bookingId, "instalment"));
-  return { items, summary: { ...summarise(rows, today), credit } };
+  return { items, summary: { credit, ...summarise(rows, today) } };
 }
 
 /** The first that needs something from the buyer, or else the first that is waiting for staff. */

@@ -10,6 +10,7 @@ import {
 import { isOwner, unitOwner } from "#modules/access/service";
 import { salesStaff } from "#modules/bookings/service";
 import { documentShape, documentsOf } from "#modules/documents/service";
+import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { journeyRecords, presentJourney } from "./service.js";
 
@@ -88,7 +89,7 @@ async function readJourney(ctx, booking) {
   const { steps, ...journey } = presentJourney(records);
   const papersOf = (name) =>
     documents.filter(({ paper }) => paper === STEP_PAPERS[name]).slice(0, PAPERS_PER_STEP);
-  const items = steps.map((step) => ({ ...step, documents: papersOf(step.name) }));
+  const items = steps.map((step) => extended(step, { documents: papersOf(step.name) }));
   return { ...journey, items, home: records, handover: records };
 }
 

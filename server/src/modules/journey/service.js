@@ -3,11 +3,13 @@ import { PAPERS } from "@portal/domain/documents";
 import { summarise } from "@portal/domain/dues";
 import { fileIdOf } from "@portal/domain/fields";
 import { journeyOf, possessionOutlook } from "@portal/domain/journey";
+import { Problem } from "@portal/domain/problems";
 import { certifiedOnSql, coversUnitSql, describedBookings } from "#modules/bookings/service";
 import { fileDocuments } from "#modules/documents/service";
 import { ownUploads } from "#modules/files/service";
 import { openSnagCount } from "#modules/tickets/service";
-import { firstOrNotFound } from "#platform/queries";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended } from "#platform/queries";
 
 export const placesTakenSql = sql`(
   select count(*) from bookings taken where taken.inspection_slot_id = inspection_slots.id)`;
@@ -42,29 +44,32 @@ const hasFreeSlotsSql = (now) => sql`bookings.possession_offered_on is not null 
   select from inspection_slots
   where project_id = bookings.project_id and starts_at > ${now} and ${placesTakenSql} < capacity)`;
 
+const recordRows = compiledOnce((ctx, { bookingId }) =>
+  describedBookings(ctx)
+    .leftJoin("inspectionSlots as slot", "slot.id", "bookings.inspectionSlotId")
+    .select(["units.floor", "units.layout", "units.carpetAreaSqft", "units.parking"])
+    .select(["projects.reraNumber", "projects.city", "slot.startsAt as inspectionAt"])
+    .select([
+      sql`projects.status = 'complete'`.as("isProjectComplete"),
+      milestonesSql.as("milestones"),
+      instalmentsSql.as("instalments"),
+      forecastsSql.as("forecasts"),
+      lastPaidOnSql.as("lastPaidOn"),
+      allottedAtSql.as("allottedAt"),
+      certifiedOnSql.as("certifiedOn"),
+      hasFreeSlotsSql(ctx.clock.now()).as("hasFreeSlots"),
+    ])
+    .where("bookings.id", "=", bookingId),
+);
+
 /** Everything that a booking's journey is worked out from. Home asks for it, so it is one query. */
 export async function journeyRecords(ctx, bookingId) {
   const [now, today] = [ctx.clock.now(), ctx.clock.today()];
-  const records = await firstOrNotFound(
-    describedBookings(ctx)
-      .leftJoin("inspectionSlots as slot", "slot.id", "bookings.inspectionSlotId")
-      .select(["units.floor", "units.layout", "units.carpetAreaSqft", "units.parking"])
-      .select(["projects.reraNumber", "projects.city", "slot.startsAt as inspectionAt"])
-      .select([
-        sql`projects.status = 'complete'`.as("isProjectComplete"),
-        milestonesSql.as("milestones"),
-        instalmentsSql.as("instalments"),
-        forecastsSql.as("forecasts"),
-        lastPaidOnSql.as("lastPaidOn"),
-        allottedAtSql.as("allottedAt"),
-        certifiedOnSql.as("certifiedOn"),
-        hasFreeSlotsSql(now).as("hasFreeSlots"),
-      ])
-      .where("bookings.id", "=", bookingId),
-  );
+  const [records] = await recordRows(ctx, { bookingId });
+  if (!records) throw new Problem("not_found");
   const openSnags = records.possessionOfferedOn ? await openSnagCount(ctx, bookingId) : 0;
   const { outstanding } = summarise(records.instalments, today);
-  return { ...records, openSnags, outstanding, now, today };
+  return extended(records, { openSnags, outstanding, now, today });
 }
 
 export function presentJourney(records) {

@@ -3,8 +3,9 @@ import * as z from "zod";
 import { id } from "@portal/domain/fields";
 import { pushTokenInput } from "@portal/domain/notifications";
 import { allowIf, signedIn } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { newestFirst, pageQuery } from "#platform/paging";
-import { countOf, rowById, updateRow } from "#platform/queries";
+import { rowById, updateRow } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { feedOf } from "./feed.js";
 import { forgetTokens } from "./relay.js";
@@ -23,7 +24,13 @@ const notificationShape = z.object({
   isRead: shapes.flag,
 });
 
-const unreadCount = (ctx, userId) => countOf(feedOf(ctx, userId).where("readAt", "is", null));
+const unreadCounts = compiledOnce((ctx, { userId }) =>
+  feedOf(ctx, userId)
+    .select(sql`count(*)`.as("count"))
+    .where("readAt", "is", null),
+);
+
+const unreadCount = async (ctx, userId) => (await unreadCounts(ctx, { userId }))[0].count;
 
 const markingRead = (ctx, userId) =>
   ctx.db

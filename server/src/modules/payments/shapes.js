@@ -6,6 +6,7 @@ import {
   PAYMENT_STATUSES,
   paymentStage,
 } from "@portal/domain/payments";
+import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 export const paymentCore = z.object({
@@ -30,8 +31,8 @@ export const paymentCore = z.object({
   reversedAt: shapes.instant.nullable(),
 });
 
-export const presentPayment = (payment, ctx) => ({
-  ...payment,
-  stage: paymentStage(payment),
-  isConfirming: isConfirming(payment, ctx.clock.now()),
-});
+export const presentPayment = (payment, ctx) =>
+  extended(payment, {
+    stage: paymentStage(payment),
+    isConfirming: isConfirming(payment, ctx.clock.now()),
+  });

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import * as z from "zod";
 import { DUE_KINDS } from "@portal/domain/dues";
 import { fileUrlOf } from "@portal/domain/fields";
+import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 export const receiptCore = z.object({
@@ -38,7 +39,8 @@ export const receiptRows = (ctx) =>
     .selectFrom("receipts")
     .innerJoin("payments", "payments.id", "receipts.paymentId")
     .leftJoin("reversals", "reversals.paymentId", "payments.id")
-    .selectAll("receipts")
+    .select(["receipts.id", "receipts.paymentId", "receipts.bookingId", "receipts.projectId"])
+    .select(["receipts.number", "fileId", "issuedAt", "financialYear"])
     .select(["targetType as kind", "amount", "method", "payerName", "bankReference"])
     .select(["receivedOn", "reversedAt"])
     .select(["reversals.number as reversalNumber", "reversals.reason as reversalReason"])
@@ -53,13 +55,9 @@ const allocationsSql = sql`array(
 /** A booking's receipts, newest first, for `receiptShape`. */
 export const receiptsOfBooking = (ctx, bookingId) =>
   receiptRows(ctx)
-    .select(allocationsSql.as("allocations"))
-    .where("receipts.bookingId", "=", bookingId)
+    .select([sql`contents->'lines'`.as("lines"), allocationsSql.as("allocations")])
+    .where("payments.bookingId", "=", bookingId)
     .orderBy("issuedAt", "desc")
     .orderBy("receipts.number", "desc");
 
-export const presentReceipt = (row) => ({
-  ...row,
-  lines: row.contents.lines,
-  fileUrl: fileUrlOf(row.fileId),
-});
+export const presentReceipt = (row) => extended(row, { fileUrl: fileUrlOf(row.fileId) });

@@ -4,7 +4,8 @@ import { DUE_KINDS } from "@portal/domain/dues";
 import { choice, id } from "@portal/domain/fields";
 import { METHOD_LABELS } from "@portal/domain/payments";
 import { allowIf, mayHandle, memberOfRecord, staffWith, unitMember } from "#modules/access/service";
-import { creditOf } from "#modules/ledger/service";
+import { creditSql } from "#modules/ledger/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { firstOrNotFound, isAmong } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -25,6 +26,30 @@ const refundShape = z.object({
   paidOn: shapes.day,
 });
 
+const receiptsOfKind = compiledOnce((ctx, { bookingId }, kind) =>
+  receiptsOfBooking(ctx, bookingId).where("targetType", "=", kind),
+);
+
+const refundsOfKind = compiledOnce((ctx, { bookingId }, kind) =>
+  ctx.db
+    .selectFrom("refunds")
+    .selectAll()
+    .where((refund) => refund.and({ bookingId, kind }))
+    .orderBy("paidOn", "desc"),
+);
+
+const creditOfKind = compiledOnce((ctx, { bookingId }, kind) =>
+  ctx.db.selectNoFrom(creditSql(bookingId, kind).as("credit")),
+);
+
+const latestReceipts = compiledOnce((ctx, { bookingId, kinds }) =>
+  receiptRows(ctx)
+    .where("receipts.bookingId", "=", bookingId)
+    .where(isAmong("targetType", kinds))
+    .orderBy("issuedAt", "desc")
+    .limit(sql.lit(1)),
+);
+
 export const routes = [
   {
     method: "GET",
@@ -35,16 +60,10 @@ export const routes = [
     response: shapes.listOf(receiptShape, { credit: shapes.paise, refunds: z.array(refundShape) }),
     async handler({ ctx, booking, query: { kind } }) {
       allowIf(mayHandle(booking, kind));
-      const { bookingId } = booking;
-      const [receipts, credit, refunds] = await Promise.all([
-        receiptsOfBooking(ctx, bookingId).where("targetType", "=", kind).execute(),
-        creditOf(ctx, bookingId, kind),
-        ctx.db
-          .selectFrom("refunds")
-          .selectAll()
-          .where((refund) => refund.and({ bookingId, kind }))
-          .orderBy("paidOn", "desc")
-          .execute(),
+      const [receipts, [{ credit }], refunds] = await Promise.all([
+        receiptsOfKind(ctx, booking, kind),
+        creditOfKind(ctx, booking, kind),
+        refundsOfKind(ctx, booking, kind),
       ]);
       return { items: receipts.map(presentReceipt), credit, refunds };
     },
@@ -91,12 +110,7 @@ export const homeCards = {
     shape: z.object({ latest: receiptCore.nullable() }),
     async load({ ctx, booking }) {
       const kinds = DUE_KINDS.filter((kind) => mayHandle(booking, kind));
-      const latest = await receiptRows(ctx)
-        .where("receipts.bookingId", "=", booking.bookingId)
-        .where(isAmong("targetType", kinds))
-        .orderBy("issuedAt", "desc")
-        .limit(1)
-        .executeTakeFirst();
+      const [latest] = await latestReceipts(ctx, { bookingId: booking.bookingId, kinds });
       return { latest: latest ? presentReceipt(latest) : null };
     },
   },

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { fileUrlOf } from "@portal/domain/fields";
 import { statementInput } from "@portal/domain/statements";
 import { allowIf, mayHandle, staffWith, unitMember } from "#modules/access/service";
-import { rowById } from "#platform/queries";
+import { extended, rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { sendCsv } from "#platform/sheets/write";
 import { drawStatement, loadStatement } from "./service.js";
@@ -68,7 +68,7 @@ const FORMS = [
     response: statementShape,
     async send({ ctx, query }, bookingId) {
       const statement = await loadStatement(ctx, bookingId, query);
-      const withFile = (entry) => ({ ...entry, fileUrl: fileUrlOf(entry.fileId) });
+      const withFile = (entry) => extended(entry, { fileUrl: fileUrlOf(entry.fileId) });
       return { ...statement, entries: statement.entries.map(withFile) };
     },
   },

@@ -1,29 +1,42 @@
 import { statementOf } from "@portal/domain/statements";
 import { bookingParticulars } from "#modules/bookings/service";
 import { developerOf } from "#modules/developer/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { statementPdf } from "./pdf.js";
 
-/** The domain's statement for one booking. `kind` is instalment (the default) or bill. */
-export async function loadStatement(ctx, bookingId, { kind = "instalment", ...period } = {}) {
-  const rowsOf = (table) =>
-    ctx.db
-      .selectFrom(table)
-      .selectAll()
-      .where((row) => row.and({ bookingId, kind }));
-  const dues = await rowsOf("dues").orderBy("seq").execute();
-  const refunds = await rowsOf("refunds").orderBy("createdAt").execute();
-  const payments = await ctx.db
+const rowsOfKind = (ctx, table, { bookingId, kind }) =>
+  ctx.db.selectFrom(table).where((row) => row.and({ bookingId, kind }));
+
+const dueRows = compiledOnce((ctx, account) =>
+  rowsOfKind(ctx, "dues", account)
+    .select(["id", "kind", "label", "amount", "lateFee", "paidAmount", "paidOnTime"])
+    .select(["dueDate", "createdAt"])
+    .orderBy("seq"),
+);
+
+const refundRows = compiledOnce((ctx, account) =>
+  rowsOfKind(ctx, "refunds", account).selectAll().orderBy("createdAt"),
+);
+
+const paymentRows = compiledOnce((ctx, { bookingId, kind }) =>
+  ctx.db
     .selectFrom("payments")
     .innerJoin("receipts", "receipts.paymentId", "payments.id")
     .leftJoin("reversals", "reversals.paymentId", "payments.id")
-    .selectAll("payments")
-    .select(["receipts.number", "receipts.fileId"])
+    .select(["payments.id", "amount", "method", "payerName", "bankReference", "receivedOn"])
+    .select(["reversedAt", "receipts.number", "receipts.fileId"])
     .select(["reversals.number as reversalNumber", "reversals.reason as reversalReason"])
     .where("payments.bookingId", "=", bookingId)
     .where("targetType", "=", kind)
     .orderBy("settledAt")
-    .orderBy("receipts.number")
-    .execute();
+    .orderBy("receipts.number"),
+);
+
+/** The domain's statement for one booking. `kind` is instalment (the default) or bill. */
+export async function loadStatement(ctx, bookingId, { kind = "instalment", ...period } = {}) {
+  const [dues, refunds, payments] = await Promise.all(
+    [dueRows, refundRows, paymentRows].map((rows) => rows(ctx, { bookingId, kind })),
+  );
   return { kind, ...statementOf({ dues, payments, refunds, today: ctx.clock.today() }, period) };
 }
 

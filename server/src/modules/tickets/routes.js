@@ -9,8 +9,8 @@ import {
   ticketInput,
 } from "@portal/domain/tickets";
 import { allowIf, isOwner, isResident, memberOfRecord, unitMember } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { newestFirst, pageQuery } from "#platform/paging";
-import { countOf } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { addMessage, reopenTicket } from "./conversation.js";
 import { currentStatus, isActive, summarised, ticketsOf } from "./queries.js";
@@ -28,14 +28,17 @@ const summaryShape = ticketCore.extend({
   latestMessage: z.object({ body: shapes.text, isFromStaff: shapes.flag }).nullable(),
 });
 
+const statusCounts = compiledOnce((ctx, { bookingId }, group) =>
+  ticketsOf(ctx, bookingId, group)
+    .select([currentStatus(ctx).as("current"), sql`count(*)`.as("count")])
+    .groupBy("current"),
+);
+
 async function listTickets({ ctx, booking, query }) {
   const { group = isResident(booking) ? "requests" : "queries", status } = query;
   allowIf(group === "requests" || isOwner(booking));
   const tickets = ticketsOf(ctx, booking.bookingId, group);
-  const counts = await tickets
-    .select([currentStatus(ctx).as("current"), sql`count(*)`.as("count")])
-    .groupBy("current")
-    .execute();
+  const counts = await statusCounts(ctx, booking, group);
   const shown = status ? tickets.where(currentStatus(ctx), "=", status) : tickets;
   return {
     ...(await newestFirst(summarised(ctx, shown), "tickets.updatedAt", query)),
@@ -106,20 +109,22 @@ export const routes = [
   },
 ];
 
-async function activeTickets({ ctx, booking }, group) {
-  const tickets = ticketsOf(ctx, booking.bookingId, group).where(isActive);
-  const page = { limit: TICKETS_ON_HOME };
-  const { items } = await newestFirst(summarised(ctx, tickets), "tickets.updatedAt", page);
-  return { items, count: items.length < TICKETS_ON_HOME ? items.length : await countOf(tickets) };
-}
+const activeTickets = compiledOnce((ctx, { bookingId }, group) =>
+  summarised(ctx, ticketsOf(ctx, bookingId, group).where(isActive))
+    .select(sql`count(*) over ()`.as("activeCount"))
+    .orderBy("updatedAt", "desc")
+    .orderBy("id", "desc")
+    .limit(sql.lit(TICKETS_ON_HOME)),
+);
 
 // A card is always there for the role that it is for, and for the other only while it has news.
 function cardOf(group, isAlwaysShown) {
   return {
     shape: z.object({ count: shapes.count, items: z.array(summaryShape) }),
-    async load(call) {
-      const card = await activeTickets(call, group);
-      return card.count > 0 || isAlwaysShown(call.booking) ? card : undefined;
+    async load({ ctx, booking }) {
+      const items = await activeTickets(ctx, booking, group);
+      const count = items[0]?.activeCount ?? 0;
+      return count > 0 || isAlwaysShown(booking) ? { items, count } : undefined;
     },
   };
 }

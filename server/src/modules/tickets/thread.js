@@ -5,7 +5,8 @@ import {
   TICKET_STATUSES,
   ticketStatus,
 } from "@portal/domain/tickets";
-import { rowById } from "#platform/queries";
+import { compiledOnce } from "#platform/compiledOnce";
+import { extended, rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 const status = z.enum(TICKET_STATUSES);
@@ -38,7 +39,7 @@ export const threadShape = ticketCore.extend({
   history: z.array(z.object({ ...entry, status, by: author.nullable() })),
 });
 
-const entriesOf = (ctx, ticketId) =>
+const entriesOf = compiledOnce((ctx, { ticketId }) =>
   ctx.db
     .selectFrom("ticketEntries")
     .leftJoin("users", "users.id", "ticketEntries.userId")
@@ -46,8 +47,8 @@ const entriesOf = (ctx, ticketId) =>
     .selectAll("ticketEntries")
     .select(["users.name as userName", "users.erasedAt", "staff.name as staffName"])
     .where("ticketId", "=", ticketId)
-    .orderBy("seq")
-    .execute();
+    .orderBy("seq"),
+);
 
 function authorOf({ userId, staffId, userName, staffName, erasedAt }, reader) {
   if (staffId) return { name: staffName, isStaff: true, isMe: staffId === reader.staffId };
@@ -62,13 +63,13 @@ export async function threadOf(ctx, ticketId, reader) {
   const { relatedInstalmentId } = ticket;
   const instalment = relatedInstalmentId && (await rowById(ctx, "dues", relatedInstalmentId));
   const status = ticketStatus(ticket, ctx.clock.now());
-  const stored = await entriesOf(ctx, ticketId);
+  const stored = await entriesOf(ctx, { ticketId });
   // The sweep that records a lapse may not have run yet.
   const lapse =
     status === ticket.status ? [] : [{ id: ticketId, status, at: reopenDeadline(ticket) }];
   const entries = [...stored, ...lapse].map((row, position) => {
     const by = authorOf(row, reader);
-    return { ...row, position, by, author: by };
+    return extended(row, { position, by, author: by });
   });
   return {
     ...ticket,
