@@ -16,7 +16,8 @@ const TIMEOUTS = { statement_timeout: 60_000, idle_in_transaction_session_timeou
 // A connection holds its prepared statements, so it outlives a quiet spell, and is renewed in time.
 const KEEPING = { idleTimeoutMillis: 300_000, maxLifetimeSeconds: 1800 };
 // Compiling a query to machine code takes longer than any of ours runs.
-const MAIN = { Client: PreparingClient, options: "-c jit=off" };
+// A search over years of payments sorts and joins in memory, where the default would use the disk.
+const MAIN = { Client: PreparingClient, options: "-c jit=off -c work_mem=32MB" };
 // Every phone's read looks up a few rows by their keys, so one plan suits any values.
 const QUICK = {
   Client: PipeliningClient,

@@ -7,8 +7,11 @@ const LONGEST_TEXT = 2000;
 const isBulk = (value) => value?.length > (Array.isArray(value) ? FEW : LONGEST_TEXT);
 
 // A kept plan is made for typical values, so bulk work is planned afresh for its real size.
-const isRoutine = (values) =>
-  values?.length > 0 && values.length <= 2 * FEW && !values.some(isBulk);
+const isRoutine = (text, values) =>
+  typeof text === "string" &&
+  values?.length > 0 &&
+  values.length <= 2 * FEW &&
+  !values.some(isBulk);
 
 /** A connection on which PostgreSQL parses and plans each routine statement only once. */
 export class PreparingClient extends pg.Client {
@@ -21,8 +24,13 @@ export class PreparingClient extends pg.Client {
     return this.#names.get(text);
   }
 
+  /** Outside transactions run the console's lists and reports, whose best plans vary with values. */
+  get isPreparing() {
+    return this.getTransactionStatus() === "T";
+  }
+
   query(text, values, callback) {
-    const name = typeof text === "string" && isRoutine(values) && this.#nameOf(text);
+    const name = this.isPreparing && isRoutine(text, values) && this.#nameOf(text);
     return super.query(name ? { name, text } : text, values, callback);
   }
 }

@@ -16,6 +16,10 @@ export class PipeliningClient extends PreparingClient {
     this.#socket = socket;
   }
 
+  get isPreparing() {
+    return true;
+  }
+
   /** Each statement has its own outcome, and one that fails harms no other. */
   sendTogether(statements) {
     this.#socket.cork();

@@ -1,46 +1,8 @@
 // The list, read, create, edit and delete routes of a plain staff record, from one description.
-import { sql } from "kysely";
-import * as z from "zod";
-import { id, text } from "@portal/domain/fields";
-import {
-  containing,
-  countOf,
-  firstOrNotFound,
-  insertRow,
-  isAmong,
-  rowById,
-  updateRow,
-} from "./queries.js";
+import { id } from "@portal/domain/fields";
+import { listQuery, pageOf } from "./listing.js";
+import { firstOrNotFound, insertRow, rowById, updateRow } from "./queries.js";
 import * as shapes from "./shapes.js";
-
-const oneOrMore = (schema) => z.preprocess((value) => [value].flat(), z.array(schema).max(1000));
-
-function listQuery({ shape, filters, sort: [field, order], computed }) {
-  const sortable = Object.keys(shape.shape).filter((name) => !computed.includes(name));
-  const filterSchemas = Object.entries(filters).map(([name, filter]) => [
-    name,
-    (filter.where ? filter.schema : oneOrMore(filter)).optional(),
-  ]);
-  return z.object({
-    ...Object.fromEntries(filterSchemas),
-    q: text(100).optional(),
-    sort: z.enum(sortable).default(field),
-    order: z.enum(["asc", "desc"]).default(order),
-    page: z.coerce.number().int().min(1).max(1_000_000).default(1),
-    perPage: z.coerce.number().int().min(1).max(1000).default(25),
-  });
-}
-
-function narrowed(rows, { filters, search }, query, ctx) {
-  for (const [name, filter] of Object.entries(filters)) {
-    if (query[name] === undefined) continue;
-    rows = rows.where(filter.where?.(query[name], ctx) ?? isAmong(name, query[name]));
-  }
-  if (search.length === 0) return rows;
-  const haystack = sql`concat_ws(' ', ${sql.join(search.map((name) => sql.ref(name)))})`;
-  const words = query.q?.split(/\s+/) ?? [];
-  return words.reduce((found, word) => found.where(haystack, "ilike", containing(word)), rows);
-}
 
 /**
  *   name, noun     `payment-plans` in the path; `payment plan` in summaries and the audit log
@@ -74,14 +36,7 @@ export function resourceRoutes(description) {
 
   async function list(call) {
     const { ctx, query } = call;
-    const found = narrowed(rows(call), resource, query, ctx);
-    const page = found
-      .selectAll()
-      .orderBy(query.sort, query.order)
-      .orderBy("id")
-      .limit(query.perPage)
-      .offset((query.page - 1) * query.perPage);
-    const [items, total] = await Promise.all([page.execute(), countOf(found)]);
+    const { items, total } = await pageOf(ctx, rows(call), resource, query);
     return { items: items.map((row) => present(row, ctx)), total };
   }
 

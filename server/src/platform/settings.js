@@ -1,9 +1,11 @@
 // Values that live in the database, as JSON under a key.
+import { compiledOnce } from "./compiledOnce.js";
 
-export async function readSetting(ctx, key) {
-  const query = ctx.db.selectFrom("settings").select("value").where("key", "=", key);
-  return (await query.executeTakeFirst())?.value;
-}
+const settingRows = compiledOnce((ctx, { key }) =>
+  ctx.db.selectFrom("settings").select("value").where("key", "=", key),
+);
+
+export const readSetting = async (ctx, key) => (await settingRows(ctx, { key }))[0]?.value;
 
 const insert = (ctx, key, value) =>
   ctx.db.insertInto("settings").values({ key, value: JSON.stringify(value) });

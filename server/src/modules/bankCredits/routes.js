@@ -30,7 +30,7 @@ const records = resourceRoutes({
   select: (ctx) =>
     ctx.db
       .selectFrom("bankCredits")
-      .innerJoin("projects", "projects.id", "bankCredits.projectId")
+      .leftJoin("projects", "projects.id", "bankCredits.projectId")
       .leftJoin("payments", (join) =>
         join.on("payments.id", "=", sql`coalesce(bank_credits.payment_id, likely_payment_id)`),
       )

@@ -121,6 +121,8 @@ const runRoutes = resourceRoutes({
   filters: { projectId: id },
 });
 
+const wasOpened = sql`exists (select from file_openings where file_id = record.file_id)`;
+
 const letterRoutes = resourceRoutes({
   name: "demands",
   noun: "demand",
@@ -129,8 +131,8 @@ const letterRoutes = resourceRoutes({
   select: (ctx) =>
     ctx.db
       .selectFrom("demands")
-      .innerJoin("demandRuns", "demandRuns.id", "demands.runId")
-      .innerJoin("documents", "documents.id", "demands.documentId")
+      .leftJoin("demandRuns", "demandRuns.id", "demands.runId")
+      .leftJoin("documents", "documents.id", "demands.documentId")
       .select(["demands.id", "demands.bookingId", "documents.fileId", "runId", "serial", "amount"])
       .select(["demandRuns.title", "dueDate", "raisedAt", "withdrawnAt", openedAt.as("openedAt")])
       .select([
@@ -161,7 +163,7 @@ const letterRoutes = resourceRoutes({
     bookingId: id,
     isOpened: {
       schema: z.stringbool(),
-      where: (wanted) => sql`(opened_at is not null) = ${wanted}`,
+      where: (wanted) => (wanted ? wasOpened : sql`not ${wasOpened}`),
     },
   },
 });

@@ -47,7 +47,7 @@ const versionsSql = sql`(
 const describedDocuments = (ctx) =>
   ctx.db
     .selectFrom("documents")
-    .innerJoin("projects", "projects.id", "documents.projectId")
+    .leftJoin("projects", "projects.id", "documents.projectId")
     .leftJoin("bookings", "bookings.id", "documents.bookingId")
     .leftJoin("units", "units.id", "bookings.unitId")
     .selectAll("documents")

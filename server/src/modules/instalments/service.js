@@ -5,14 +5,14 @@ import { fieldProblem, Problem } from "@portal/domain/problems";
 import { lockBookings, rebalanceAccounts } from "#modules/ledger/service";
 import { announce } from "#modules/notifications/service";
 import { loadRows } from "#platform/bulk";
-import { rowById, updateRow } from "#platform/queries";
+import { extended, rowById, updateRow } from "#platform/queries";
 
-export const presentInstalment = (row, today) => ({
-  ...row,
-  outstanding: outstandingOn(row, today),
-  status: instalmentStatus(row, today),
-  isOverdue: isOverdue(row, today),
-});
+export const presentInstalment = (row, today) =>
+  extended(row, {
+    outstanding: outstandingOn(row, today),
+    status: instalmentStatus(row, today),
+    isOverdue: isOverdue(row, today),
+  });
 
 /** A booking's instalments in the order of its plan, with their totals. */
 export async function scheduleOf(ctx, bookingId) {

@@ -37,7 +37,7 @@ export const receiptShape = receiptCore.extend({
 export const receiptRows = (ctx) =>
   ctx.db
     .selectFrom("receipts")
-    .innerJoin("payments", "payments.id", "receipts.paymentId")
+    .leftJoin("payments", "payments.id", "receipts.paymentId")
     .leftJoin("reversals", "reversals.paymentId", "payments.id")
     .select(["receipts.id", "receipts.paymentId", "receipts.bookingId", "receipts.projectId"])
     .select(["receipts.number", "fileId", "issuedAt", "financialYear"])

@@ -35,10 +35,10 @@ const deskStaff = {
 const inboxOf = (ctx, actor) =>
   ctx.db
     .selectFrom("tickets")
-    .innerJoin("bookings", "bookings.id", "tickets.bookingId")
-    .innerJoin("units", "units.id", "bookings.unitId")
-    .innerJoin("projects", "projects.id", "bookings.projectId")
-    .innerJoin("users", "users.id", "tickets.createdBy")
+    .leftJoin("bookings", "bookings.id", "tickets.bookingId")
+    .leftJoin("units", "units.id", "bookings.unitId")
+    .leftJoin("projects", "projects.id", "bookings.projectId")
+    .leftJoin("users", "users.id", "tickets.createdBy")
     .select(["tickets.id", "tickets.number", "kind", "category", "desk", "subject", "bookingId"])
     .select(["tickets.createdAt", "tickets.updatedAt", "waitingSince", "bookings.projectId"])
     .select(["projects.name as projectName", "bookings.endedAt as bookingEndedAt"])
