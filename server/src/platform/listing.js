@@ -23,10 +23,21 @@ export function listQuery({ shape, filters, sort: [field, order], computed }) {
 }
 
 // Folding the case of plain letters alone is several times quicker, and serves any plain word.
-const holds = (haystack, word) =>
+const holding = (word) => (haystack) =>
   /^[ -~]*$/.test(word)
-    ? sql`${haystack} collate "C" ilike ${containing(word)}`
-    : sql`${haystack} ilike ${containing(word)}`;
+    ? sql`(${haystack}) collate "C" ilike ${containing(word)}`
+    : sql`(${haystack}) ilike ${containing(word)}`;
+
+function hasWord(search, word) {
+  const columns = search.filter((place) => typeof place === "string").map((name) => sql.ref(name));
+  const elsewhere = search.filter((place) => typeof place === "function");
+  const holds = holding(word);
+  const conditions = [
+    holds(sql`concat_ws(' ', ${sql.join(columns)})`),
+    ...elsewhere.map((condition) => condition(holds)),
+  ];
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
 
 function narrowed(rows, { filters, search }, query, ctx) {
   for (const [name, filter] of Object.entries(filters)) {
@@ -34,9 +45,8 @@ function narrowed(rows, { filters, search }, query, ctx) {
     rows = rows.where(filter.where?.(query[name], ctx) ?? isAmong(name, query[name]));
   }
   if (search.length === 0) return rows;
-  const haystack = sql`concat_ws(' ', ${sql.join(search.map((name) => sql.ref(name)))})`;
   const words = query.q?.split(/\s+/) ?? [];
-  return words.reduce((found, word) => found.where(holds(haystack, word)), rows);
+  return words.reduce((found, word) => found.where(hasWord(search, word)), rows);
 }
 
 async function idsOnPage(ctx, found, { q, sort, order, page, perPage }) {

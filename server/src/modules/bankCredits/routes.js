@@ -3,7 +3,7 @@ import * as z from "zod";
 import { choice, id, optional } from "@portal/domain/fields";
 import { CREDIT_STATUSES, creditAssignment, creditDismissal } from "@portal/domain/imports";
 import { staffWith } from "#modules/access/service";
-import { unitLabelSql } from "#modules/homes/service";
+import { searchUnitLabel, unitLabelSql } from "#modules/homes/service";
 import { rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -56,7 +56,13 @@ const records = resourceRoutes({
     receiptNumber: shapes.text.nullable(),
   }),
   sort: ["receivedOn", "desc"],
-  search: ["narration", "reference", "unitLabel", "receiptNumber"],
+  search: [
+    "narration",
+    "reference",
+    (holds) => sql`coalesce(payment_id, likely_payment_id) in (
+      select id from payments where ${searchUnitLabel(holds)})`,
+    (holds) => sql`payment_id in (select payment_id from receipts where ${holds(sql`number`)})`,
+  ],
   filters: { projectId: id, status: choice(CREDIT_STATUSES) },
 });
 

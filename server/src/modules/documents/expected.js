@@ -13,4 +13,6 @@ export const missingPapersSql = sql`array_remove(array[${sql.join(
   expectations.map((each) => sql`case when ${isMissing(each)} then ${sql.lit(each[0])} end`),
 )}], null)`;
 
+export const lacksPaperSql = (paper) => isMissing([paper, EXPECTED_PAPERS[paper]]);
+
 export const lacksPapersSql = sql`(${sql.join(expectations.map(isMissing), sql` or `)})`;

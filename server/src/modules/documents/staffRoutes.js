@@ -10,7 +10,7 @@ import {
 } from "@portal/domain/documents";
 import { choice, fileUrlOf, id } from "@portal/domain/fields";
 import { staffWith } from "#modules/access/service";
-import { unitLabelSql } from "#modules/homes/service";
+import { searchUnitLabel, unitLabelSql } from "#modules/homes/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { addBatch, addDocument, replaceDocument, withdrawDocument } from "./publishing.js";
@@ -102,7 +102,7 @@ export const staffRoutes = [
     computed: ["fileUrl", "earlierVersions"],
     present,
     sort: ["uploadedAt", "desc"],
-    search: ["title", "unitLabel", "projectName"],
+    search: ["title", "projectName", searchUnitLabel],
     filters: {
       projectId: id,
       paper: choice(PAPER_NAMES),

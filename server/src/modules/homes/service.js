@@ -5,6 +5,11 @@ import { insertRow } from "#platform/queries";
 /** `A-1204`, in a query that has `units`. */
 export const unitLabelSql = sql`units.tower || '-' || units.number`;
 
+/** For a list's `search`, in a query that has a `bookingId`. */
+export const searchUnitLabel = (holds) => sql`booking_id in (
+  select bookings.id from bookings join units on units.id = bookings.unit_id
+  where ${holds(unitLabelSql)})`;
+
 /** The project's own spelling of a tower's name, if it has such a tower. */
 export async function towerSpelling(ctx, projectId, tower) {
   const unit = await ctx.db

@@ -8,7 +8,7 @@ import {
   rejectionInput,
 } from "@portal/domain/payments";
 import { staffWith } from "#modules/access/service";
-import { unitLabelSql } from "#modules/homes/service";
+import { searchUnitLabel, unitLabelSql } from "#modules/homes/service";
 import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -93,8 +93,8 @@ export const staffRoutes = [
       "payerName",
       "bankReference",
       "providerRef",
-      "unitLabel",
-      "receiptNumber",
+      searchUnitLabel,
+      (holds) => sql`id in (select payment_id from receipts where ${holds(sql`number`)})`,
     ],
     filters: {
       bookingId: id,

@@ -4,6 +4,7 @@ import { DUE_KINDS } from "@portal/domain/dues";
 import { choice, id } from "@portal/domain/fields";
 import { METHOD_LABELS } from "@portal/domain/payments";
 import { allowIf, mayHandle, memberOfRecord, staffWith, unitMember } from "#modules/access/service";
+import { searchUnitLabel } from "#modules/homes/service";
 import { creditSql } from "#modules/ledger/service";
 import { compiledOnce } from "#platform/compiledOnce";
 import { firstOrNotFound, isAmong } from "#platform/queries";
@@ -85,12 +86,15 @@ export const routes = [
     name: "receipts",
     noun: "receipt",
     read: staffWith("accounts"),
-    select: (ctx) => receiptRows(ctx).select(sql`contents->>'unitLabel'`.as("unitLabel")),
+    select: (ctx) =>
+      receiptRows(ctx).select(
+        sql`concat_ws(' ', contents->>'payerName', contents->>'bankReference')`.as("payer"),
+      ),
     shape: receiptCore.extend({ bookingId: shapes.id }),
     computed: ["fileUrl"],
     present: presentReceipt,
     sort: ["issuedAt", "desc"],
-    search: ["number", "unitLabel", "payerName", "bankReference"],
+    search: ["number", "payer", searchUnitLabel],
     filters: {
       bookingId: id,
       projectId: id,

@@ -21,21 +21,27 @@ function issued(ctx, scope) {
     .where("issuedAt", "<", instantInIndia(daysAfter(to, 1)));
 }
 
-const taxPart = (name) => sql`(contents->'tax'->>${sql.lit(name)})::bigint`;
+const taxPart = (name) => sql`(contents->'tax'->${sql.lit(name)})::bigint`.as(name);
 const stands = sql`reversed_at is null`;
 
 async function load(ctx, scope) {
-  const items = await issued(ctx, scope)
+  // `offset 0` makes the database pick these figures out before it sorts whole receipts.
+  const figures = issued(ctx, scope)
     .clearSelect()
+    .select(sql`date_trunc('month', issued_at at time zone interval '+05:30')`.as("start"))
+    .select(["amount", "reversedAt", ...TAX_PARTS.map(taxPart)])
+    .offset(sql.lit(0));
+  const items = await ctx.db
+    .selectFrom(figures.as("figures"))
     .select([
-      sql`to_char(issued_at at time zone interval '+05:30', 'YYYY-MM')`.as("month"),
+      sql`to_char(start, 'YYYY-MM')`.as("month"),
       sql`count(*)`.as("count"),
       total(sql`amount`, stands).as("amount"),
       total(sql`amount`, sql`not ${stands}`).as("reversed"),
-      ...TAX_PARTS.map((name) => total(taxPart(name), stands).as(name)),
+      ...TAX_PARTS.map((name) => total(sql.ref(name), stands).as(name)),
     ])
-    .groupBy("month")
-    .orderBy("month")
+    .groupBy("start")
+    .orderBy("start")
     .execute();
   return { items };
 }
