@@ -35,7 +35,11 @@ test("acceptance check 5: the resident is told of a visitor, and the guard sees 
   const home = await livedIn(portal);
   const other = await livedIn(portal, { project: home.project, tower: "B" });
   await other.enter({ name: "Leela Pai" });
-  const [resident, guard] = await Promise.all([phoneOf(home.owner, "bills"), phoneOf(home.guard)]);
+  await createBooks(portal).bill(home);
+  const [resident, guard] = await Promise.all([phoneOf(home.owner), phoneOf(home.guard)]);
+
+  await tap(resident, "Pay");
+  await resident.getByLabel("Amount to pay").fill("1200");
 
   await tap(guard, "New visitor");
   await guard.getByLabel("Unit", { exact: true }).fill(`a ${home.unit.number}`);
@@ -56,15 +60,20 @@ test("acceptance check 5: the resident is told of a visitor, and the guard sees 
   await expect(gateCall(resident).getByRole("img", { name: "Photo of Mohan Das" })).toBeVisible();
   await expect(entryOf(guard, GUEST.name)).toContainText("Waiting");
   await button(gateCall(resident), "Approve").click();
+  await Promise.all([
+    expect(entryOf(guard, GUEST.name)).toContainText("Approved", { timeout: 5000 }),
+    expect(guard.getByRole("alert")).toContainText(`${home.label} approved Mohan Das`),
+  ]);
   await expect(gateCall(resident)).toHaveCount(0);
-  await expect(entryOf(guard, GUEST.name)).toContainText("Approved", { timeout: 5000 });
-  await expect(guard.getByRole("alert")).toContainText(`${home.label} approved Mohan Das`);
   await expect(entryOf(guard, "Leela Pai")).toContainText("Waiting");
 
   await tap(guard, "Check in");
   await tap(guard, "Inside", "radio");
   await tap(guard, "Check out");
   await expect(shown(guard, "No visitors are inside")).toBeVisible();
+  // The call from the gate rose over a half-typed payment, which is still there.
+  await expect(resident.getByLabel("Amount to pay")).toHaveValue("1200");
+  await tap(resident, "Close");
   await openTab(resident, "Visitors");
   await expect(shown(resident, "Checked out")).toBeVisible();
 });
@@ -239,7 +248,7 @@ test("a notice posted in the console arrives live, and its message opens the rig
   await phone.getByRole("alert").getByText("Lift servicing").click();
   await expect(phone.getByRole("dialog")).toContainText("On Thursday");
   await tap(phone, "Close");
-  await expect(shown(phone, second.label)).toBeVisible();
+  await expect(phone.getByRole("button", { name: second.label })).toBeVisible();
   const rows = phone.getByRole("button", { name: /No water today|Lift servicing/ });
   await expect(rows).toHaveText([/No water today/, /Lift servicing/]);
   await expect(rows.last().getByRole("img", { name: "Unread" })).toHaveCount(0);
@@ -249,4 +258,25 @@ test("a notice posted in the console arrives live, and its message opens the rig
   await tap(staff, "Delete");
   await tap(staff, "Confirm");
   await expect(rows).toHaveText([/No water today/]);
+});
+
+test("staff add a guard, but never on a customer's number, and switch them off", async ({
+  portal,
+  consoleOf,
+}) => {
+  const { owner, project } = await portal.make.home();
+  const staff = await consoleOf("facility", "guards/create");
+  await fillForm(staff, {
+    Name: "Bhim Rao",
+    "Mobile number": owner.phone,
+    Project: { pick: project.name },
+  });
+  await tap(staff, "Save");
+  await expect(staff.getByText("Someone already has this number").first()).toBeVisible();
+  await fillForm(staff, { "Mobile number": portal.make.phone() });
+  await tap(staff, "Save");
+  await staff.getByRole("cell", { name: "Bhim Rao" }).click();
+  await staff.getByLabel("Active").uncheck();
+  await tap(staff, "Save");
+  await expect(staff.getByRole("row", { name: /Bhim Rao/ })).toContainText("Switched off");
 });
