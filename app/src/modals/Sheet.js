@@ -48,14 +48,17 @@ const Sheet = ({ title, footer, onClose, children }) => {
     ({ nativeEvent }) =>
       setHeights((before) => ({ ...before, [part]: Math.ceil(nativeEvent.layout.height) }));
   const height = Math.min(tallest, HANDLE_HEIGHT + heights.head + heights.body + heights.foot);
-  const dismiss = useCallback(() => sheet.current?.dismiss(), []);
-
+  const [hasRisen, setHasRisen] = useState(false);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const dismiss = useCallback(() => setIsDismissed(true), []);
   // A browser's Back, or a tapped notification, may take away the screen that it belongs to.
-  const isOnScreen = useOnScreen();
+  const isLeaving = !useOnScreen() || isDismissed;
+
+  useEffect(() => void sheet.current.present(), []);
+  // The library drops a dismissal that comes before the sheet has risen.
   useEffect(() => {
-    if (isOnScreen) sheet.current.present();
-    else dismiss();
-  }, [isOnScreen, dismiss]);
+    if (isLeaving && hasRisen) sheet.current.dismiss();
+  }, [isLeaving, hasRisen]);
 
   return (
     <BottomSheetModal
@@ -71,6 +74,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => setHasRisen(true)}
       onDismiss={onClose}
     >
       <InsideSheet value>
