@@ -12,6 +12,9 @@ function databaseProblem(error, constraints) {
     const text = message ?? new Problem(code).message;
     return field ? fieldProblem(field, text, code) : new Problem(code, text);
   }
+  if (error.code === "53100") {
+    return new Problem("storage_failed", "The server's disk is full. Nothing was saved");
+  }
   if (error.code === "23505") return new Problem("duplicate");
   if (error.code === "23503" || error.code === "23001") {
     return error.detail?.includes("is not present")

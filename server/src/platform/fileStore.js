@@ -32,9 +32,9 @@ export async function openFileStore(config, log) {
     check: () => checkStore(store),
     remove: store.remove,
 
-    async put(bytes) {
+    async put(bytes, refusal) {
       const key = randomUUID();
-      await store.write(key, bytes).catch(refusing());
+      await store.write(key, bytes).catch(refusing(refusal));
       return key;
     },
 

@@ -19,12 +19,20 @@ export function fileName(title, mime) {
   return `${[...stem].slice(0, 100).join("").trim() || "file"}.${mime === PDF ? "pdf" : "jpg"}`;
 }
 
+// The parser gives no status to a form that is malformed or cut short.
+function refuseBrokenForm(error) {
+  throw error.statusCode
+    ? error
+    : new Problem("invalid", "The upload did not arrive whole. Try again");
+}
+
 /** The bytes of a multipart request's file, refused as soon as they pass `limit`. */
 export async function readUpload(request, limit) {
   const part =
-    request.isMultipart() && (await request.file({ limits: { fileSize: limit, files: 1 } }));
+    request.isMultipart() &&
+    (await request.file({ limits: { fileSize: limit, files: 1 } }).catch(refuseBrokenForm));
   if (!part) throw new Problem("invalid", "Send the file as multipart form data");
-  const bytes = await buffer(part.file);
+  const bytes = await buffer(part.file).catch(refuseBrokenForm);
   if (part.file.truncated) throw new Problem("too_large", `This file is over ${megabytes(limit)}`);
   return { bytes, name: part.filename ?? "" };
 }
@@ -130,7 +138,8 @@ export function promiseQuery(ctx, promise) {
 export async function drawn(ctx, file) {
   if (file.key) return file;
   const bytes = await ctx.parts.fileMakers[file.recipe.maker](ctx, file.recipe);
-  const key = await ctx.store.put(bytes);
+  // Its record is safe, so a reader must not be told that nothing was saved.
+  const key = await ctx.store.put(bytes, "This file cannot be prepared now. Try again later");
   const mine = await ctx.db
     .updateTable("files")
     .set({ key, size: bytes.length })

@@ -1,0 +1,46 @@
+// The files on a tiny disk that really fills. Mounting it takes root, so elsewhere this is skipped.
+import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
+import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { test } from "node:test";
+import { countOf } from "#platform/queries";
+import { createBooks } from "#test/books";
+import { fileForm } from "#test/client";
+import { LAKH } from "#test/maker";
+import { pdfText } from "#test/pdfText";
+import { portalForTests } from "#test/portal";
+import { samplePhoto } from "#test/samples";
+
+const portal = await portalForTests({ config: { logLevel: "silent" } });
+const { ctx, make } = portal;
+
+test("a full disk refuses uploads clearly, keeps no part of them, and loses no payment", async (t) => {
+  const disk = join(ctx.config.dataDir, "files");
+  await mkdir(disk, { recursive: true });
+  if (spawnSync("mount", ["-t", "tmpfs", "-o", "size=256k", "tmpfs", disk]).status !== 0) {
+    return t.skip("needs to mount a tmpfs");
+  }
+  t.after(() => spawnSync("umount", ["--lazy", disk]));
+  const filler = join(disk, "filler");
+  await assert.rejects(writeFile(filler, Buffer.alloc(300_000)), { code: "ENOSPC" });
+  const home = await make.home();
+
+  const upload = await home.owner.send("POST", "/files", fileForm(await samplePhoto(), "a.jpg"));
+  assert.deepEqual([upload.status, upload.body.code], [503, "storage_failed"]);
+  assert.equal(await countOf(ctx.db.selectFrom("files")), 0);
+
+  const { fileUrl, receiptNumber } = await createBooks(portal).record(home, { amount: LAKH });
+  await portal.work();
+  const receipt = await home.owner.send("GET", fileUrl);
+  assert.equal(receipt.status, 503);
+  assert.match(receipt.body.message, /Try again later/);
+  const entries = await readdir(disk, { recursive: true, withFileTypes: true });
+  assert.deepEqual(
+    entries.filter((entry) => entry.isFile()).map((entry) => entry.name),
+    ["filler"],
+  );
+
+  await rm(filler);
+  assert.ok((await pdfText((await home.owner.send("GET", fileUrl)).bytes)).includes(receiptNumber));
+});
