@@ -1,0 +1,31 @@
+import { buildEstate } from "#test/estate/index";
+import { marked } from "#test/estate/markup";
+import { startPortal } from "#test/startPortal";
+import { LAPTOP, openConsole, shown } from "./support/faces.js";
+import { expect, test } from "./support/fixtures.js";
+
+test("markup in names, captions and titles stays text in the console", async ({ newPage }) => {
+  test.slow();
+  // The estate has fixed names, so it gets a portal of its own.
+  const portal = await startPortal();
+  try {
+    const { values } = await buildEstate(portal);
+    const page = await newPage(LAPTOP);
+    const wordsOnPages = {
+      customers: "Made-up neighbour",
+      "progress-updates": "Footings",
+      documents: "Private part 2",
+      "bank-credits": "NEFT",
+      enquiries: "Hi",
+      visitors: "Guest 2",
+      [`tickets/${values.request}/show`]: "Look",
+    };
+    for (const [path, words] of Object.entries(wordsOnPages)) {
+      await openConsole(page, portal, "admin", path);
+      await expect(shown(page, marked(words)).first()).toBeVisible();
+      await expect(page.locator("img[onerror]")).toHaveCount(0);
+    }
+  } finally {
+    await portal.close();
+  }
+});

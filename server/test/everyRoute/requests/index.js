@@ -1,0 +1,33 @@
+// One valid request, or more, for every route, with who may make it. A new route needs a line.
+import assert from "node:assert/strict";
+import { customerRequests } from "./customers.js";
+import { communityRequests } from "./staffCommunity.js";
+import { homeRequests } from "./staffHomes.js";
+import { moneyRequests } from "./staffMoney.js";
+
+export const SAMPLES = [customerRequests, moneyRequests, homeRequests, communityRequests].flat();
+
+const NAME = /:([a-z]\w*)/gi;
+
+/** What a route and its samples have in common. */
+export const patternOf = ({ method, url, path = url }) =>
+  `${method} ${path.split("?")[0].replace(NAME, ":")}`;
+
+/** The names of the estate's values that a sample uses. */
+export function namesIn(sample) {
+  const names = new Set();
+  filled(sample, new Proxy({}, { get: (_, name) => (names.add(name), name) }));
+  return [...names];
+}
+
+export function filled(sample, values) {
+  function fill(part) {
+    if (typeof part === "string") {
+      return part.replace(NAME, (_, name) => values[name] ?? assert.fail(`No value :${name}`));
+    }
+    if (Array.isArray(part)) return part.map(fill);
+    if (part?.constructor !== Object) return part;
+    return Object.fromEntries(Object.entries(part).map(([key, value]) => [key, fill(value)]));
+  }
+  return { ...sample, path: fill(sample.path), body: fill(sample.body), file: fill(sample.file) };
+}
