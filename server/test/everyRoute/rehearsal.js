@@ -78,6 +78,9 @@ const { ctx, clock } = portal;
 await ctx.jobs.drain(ctx);
 // Phones' reads have connections of their own, which would be outside the transaction.
 for (const name of QUERY_STARTERS) ctx.quickDb[name] = (...given) => ctx.db[name](...given);
+// The queue asks the pool itself, and the embedded database's one connection is taken.
+const backlog = await ctx.jobs.backlog();
+ctx.jobs.backlog = async () => backlog;
 
 const digest = await digester(ctx);
 const [startedAt, original] = [clock.now(), await digest()];
