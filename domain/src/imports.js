@@ -49,6 +49,7 @@ export const CREDIT_FINDINGS = {
   referenceAgain: "The narration has the reference of an earlier payment",
   amountDiffers: "The buyer reported another amount",
   perhapsRecorded: "The same amount is already recorded around this day",
+  perhapsOnline: "Its payment went to the gateway, which may be paying the same money",
   referenceUsed: "Another payment or credit has this bank reference",
   severalBookings: "Its references point to more than one payment",
   rejectedClaim: "A rejected claim had this bank reference",

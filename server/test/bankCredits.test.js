@@ -71,6 +71,16 @@ test("two credits of ₹5,25,000 on one day are both kept, and neither is matche
   assert.deepEqual([(await confirm()).confirmed, await paid()], [0, 0]);
 });
 
+test("a credit for a payment that went to the gateway is never a sure match", async () => {
+  const { load, start, verdicts, confirm, paid } = await setUp();
+  const { id, reference, handoffUrl } = await start(LAKH);
+  await portal.nobody.post(`${handoffUrl}/checkout`);
+  await portal.nobody.post(`/demo/gateway/${id}`, { outcome: "succeeded" });
+  await load([[make.day(0), `NEFT-${newUtr()}-PAYOUT ${reference}`, LAKH]]);
+  assert.deepEqual(await verdicts(), ["perhapsOnline"]);
+  assert.deepEqual([(await confirm()).confirmed, await paid()], [0, LAKH]);
+});
+
 test("one click receipts every sure match, from the day that the money arrived", async () => {
   const first = await setUp();
   const second = await setUp(first.project);

@@ -67,8 +67,7 @@ function byReferences(credit, payments, taken) {
     return doubt("amountDiffers", payment);
   }
   if (claims.length > 0) return sure("claim", payment);
-  // An open checkout may still bring money of its own.
-  return sure(isOpen && !payment.checkoutUrl ? "reference" : "referenceAgain", payment);
+  return sure(isOpen ? "reference" : "referenceAgain", payment);
 }
 
 /** `{status, finding, payment}`, or nothing. `entered` are the booking's payments with no credit. */
@@ -78,6 +77,8 @@ export function judge(credit, payments, { taken, enteredFor }) {
   const { payment } = verdict;
   const twin = enteredFor(payment.bookingId).find(looksLike(credit));
   if (twin) return doubt("perhapsRecorded", twin);
+  // The gateway counts its own money, and its payout may carry the same references.
+  if (payment.providerRef) return doubt("perhapsOnline", payment);
   if (credit.wasReopened) return doubt("reopened", payment);
   if (payment.endedAt) return doubt("bookingEnded", payment);
   return payment.projectId === credit.projectId ? verdict : doubt("otherProject", payment);
