@@ -115,6 +115,7 @@ create table registrations (
   created_at timestamptz not null,
   unique (event_id, user_id)
 );
+create index on registrations (event_id) where is_winner;
 
 create table contest_entries (
   id uuid primary key default gen_random_uuid(),

@@ -29,8 +29,10 @@ export const camelCaseRows = {
   transformResult({ result }) {
     const columns = Object.keys(result.rows[0] ?? {});
     const names = columns.map(camelCase);
+    // An object that gains many keys one by one becomes a slow dictionary. A copy does not.
+    const blank = Object.fromEntries(names.map((name) => [name, null]));
     const rows = result.rows.map((row) => {
-      const renamed = {};
+      const renamed = { ...blank };
       for (let at = 0; at < names.length; at += 1) renamed[names[at]] = row[columns[at]];
       return renamed;
     });

@@ -1,4 +1,4 @@
-// What goes into each ZIP. An entry is `{folder?, title, mime}` with a `fileId` or `draw()`.
+// What goes into each ZIP. An entry is `{folder?, title}` with a `fileId`, or `mime` and `draw()`.
 import { DOCUMENT_GROUPS } from "@portal/domain/documents";
 import { documentsOf, receiptsAsDocuments } from "#modules/documents/service";
 import { drawStatement } from "#modules/statements/service";

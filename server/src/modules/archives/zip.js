@@ -11,7 +11,7 @@ const QUICKEST = { zlib: { level: 1, strategy: constants.Z_HUFFMAN_ONLY, chunkSi
 /** Gives each entry a path of its own, even on a disk that ignores case. */
 function pathMaker() {
   const taken = new Set();
-  return ({ folder, title, mime }) => {
+  return ({ folder, title }, mime) => {
     const wanted = [folder, fileName(title, mime)].filter(Boolean).join("/");
     let path = wanted;
     for (let copy = 2; taken.has(path.toLowerCase()); copy += 1) {
@@ -22,9 +22,10 @@ function pathMaker() {
   };
 }
 
-async function open(ctx, { fileId, draw }) {
-  if (draw) return Readable.from(await draw());
-  return ctx.store.stream((await drawn(ctx, await rowById(ctx, "files", fileId))).key);
+async function open(ctx, { fileId, draw, mime }) {
+  if (draw) return { mime, source: Readable.from(await draw()) };
+  const file = await drawn(ctx, await rowById(ctx, "files", fileId));
+  return { mime: file.mime, source: await ctx.store.stream(file.key) };
 }
 
 /**
@@ -39,11 +40,12 @@ export function zipOf(ctx, entries) {
 
   async function write() {
     for (const entry of entries) {
-      const source = await open(ctx, entry);
+      const { source, mime } = await open(ctx, entry);
       try {
         const written = once(zip, "entry", closing);
         source.once("error", (error) => zip.destroy(error));
-        if (!zip.destroyed) zip.append(source, { name: pathOf(entry), date: entry.uploadedAt });
+        if (!zip.destroyed)
+          zip.append(source, { name: pathOf(entry, mime), date: entry.uploadedAt });
         await written;
       } finally {
         source.destroy();

@@ -12,8 +12,17 @@ const updatesFor = (ctx, booking) =>
     .innerJoin("milestones", "milestones.id", "progressUpdates.milestoneId")
     .where(isOwnMilestone(booking));
 
-const newestFor = (ctx, booking) =>
-  updatesFor(ctx, booking).orderBy("postedAt", "desc").limit(sql.lit(1));
+// Each milestone's newest first, which an index has at hand, and then the newest of those.
+const newestFor = (ctx, booking, condition = sql`true`) =>
+  ctx.db
+    .selectFrom("milestones")
+    .crossJoinLateral(
+      sql`(select * from progress_updates where milestone_id = milestones.id and ${condition}
+        order by posted_at desc limit 1)`.as("progressUpdates"),
+    )
+    .where(isOwnMilestone(booking))
+    .orderBy("postedAt", "desc")
+    .limit(sql.lit(1));
 
 const summaries = compiledOnce((ctx, booking) =>
   ctx.db
@@ -24,9 +33,8 @@ const summaries = compiledOnce((ctx, booking) =>
         .select(sql`count(*)`.as("count"))
         .where(isNewTo(ctx, booking.userId))
         .as("newCount"),
-      newestFor(ctx, booking)
+      newestFor(ctx, booking, sql`cardinality(photo_urls) > 0`)
         .select(sql`photo_urls[1]`.as("url"))
-        .where(sql`cardinality(photo_urls) > 0`)
         .as("photoUrl"),
     ])
     .where("id", "=", booking.projectId),

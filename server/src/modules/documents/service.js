@@ -61,9 +61,8 @@ function listing(papersOf) {
   const rowsOf = compiledOnce((ctx, { bookingId, userId }) =>
     ctx.db
       .selectFrom(papersOf(ctx).as("paper"))
-      .innerJoin("files", "files.id", "paper.fileId")
       .selectAll("paper")
-      .select(["files.mime", isNewSql(ctx, userId).as("isNew")])
+      .select(isNewSql(ctx, userId).as("isNew"))
       .where("paper.bookingId", "=", bookingId)
       .orderBy("uploadedAt", "desc")
       .orderBy("title", "desc"),

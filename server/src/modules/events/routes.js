@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import * as z from "zod";
 import { fileUrl } from "@portal/domain/fields";
 import { allowIf, unitMember } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { newestFirst, pageQuery } from "#platform/paging";
 import { rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
@@ -41,7 +42,19 @@ const winners = (ctx, userId) =>
       ) order by points desc nulls last, name), '[]')`.as("list"),
     )
     .whereRef("registrations.eventId", "=", "events.id")
-    .where("isWinner", "=", true);
+    .where(sql`is_winner`);
+
+const eventsFor = compiledOnce((ctx, { projectId, userId }) =>
+  events(ctx)
+    .select([
+      isRegistered(userId).as("isRegistered"),
+      entryUrl(userId).as("entryUrl"),
+      winners(ctx, userId).as("winners"),
+    ])
+    .where("projectId", "=", projectId)
+    .orderBy("startAt", "desc")
+    .limit(sql.lit(EVENTS_LISTED)),
+);
 
 export const routes = [
   {
@@ -56,18 +69,7 @@ export const routes = [
         winners: z.array(winnerShape),
       }),
     ),
-    handler: async ({ ctx, booking: { projectId, userId } }) => ({
-      items: await events(ctx)
-        .select([
-          isRegistered(userId).as("isRegistered"),
-          entryUrl(userId).as("entryUrl"),
-          winners(ctx, userId).as("winners"),
-        ])
-        .where("projectId", "=", projectId)
-        .orderBy("startAt", "desc")
-        .limit(EVENTS_LISTED)
-        .execute(),
-    }),
+    handler: async ({ ctx, booking }) => ({ items: await eventsFor(ctx, booking) }),
   },
   {
     method: "POST",

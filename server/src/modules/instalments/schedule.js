@@ -14,23 +14,28 @@ const expectedDate = sql`case when step = 'possession' then (
   select ${expectedPossessionSql} from bookings join units on units.id = bookings.unit_id
   where bookings.id = dues.booking_id) else milestones.planned_date end`;
 
-const pendingPaymentId = sql`(select id from payments where target_id = dues.id and status = 'pending')`;
+// Each of these reads the booking's rows once, which is quicker than a look-up for each instalment.
+const attempts = (bookingId) => sql`(
+  select target_id, (array_agg(id) filter (where status = 'pending'))[1] as pending_payment_id,
+    (array_agg(case when failure = 'rejected' then id end order by created_at desc))[1]
+      as rejected_payment_id
+  from payments where booking_id = ${bookingId} and target_type = 'instalment' group by target_id)`;
 
-const rejectedPaymentId = sql`(select case when failure = 'rejected' then id end from payments
-  where target_id = dues.id order by created_at desc limit 1)`;
+const tdsCredits = (bookingId) => sql`(
+  select due_id, sum(allocations.amount)::bigint as tds_credited
+  from payments join allocations on allocations.payment_id = payments.id
+  where payments.booking_id = ${bookingId} and target_type = 'instalment' and method = 'tds'
+  group by due_id)`;
 
-const tdsCredited = sql`(select coalesce(sum(allocations.amount), 0)::bigint
-  from allocations join payments on payments.id = allocations.payment_id
-  where due_id = dues.id and method = 'tds')`;
-
-const tdsInReview = sql`(select coalesce(sum(amount), 0)::bigint from tds_proofs
-  where instalment_id = dues.id and status = 'submitted')`;
+const tdsReviews = (bookingId) => sql`(
+  select instalment_id, sum(amount)::bigint as tds_in_review from tds_proofs
+  where booking_id = ${bookingId} and status = 'submitted' group by instalment_id)`;
 
 function tdsOf(instalment, booking, rule) {
   const { tds } = tdsSplit(instalment.amount, booking, rule);
   if (tds === 0) return undefined;
-  const { outstanding, tdsCredited: credited, tdsInReview: inReview } = instalment;
-  const owed = tdsStillOwed(outstanding, { tds, credited });
+  const [credited, inReview] = [instalment.tdsCredited ?? 0, instalment.tdsInReview ?? 0];
+  const owed = tdsStillOwed(instalment.outstanding, { tds, credited });
   return { rate: rule.rate, amount: tds, credited, inReview, ...owed };
 }
 
@@ -38,11 +43,15 @@ const instalmentRows = compiledOnce((ctx, { bookingId }, hasTds) =>
   ctx.db
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
+    .leftJoin(attempts(bookingId).as("attempts"), "attempts.targetId", "dues.id")
     .select(["dues.id", "label", "amount", "paidAmount", "dueDate", "milestoneId", "step"])
     .select([expectedDate.as("expectedDate"), creditSql(bookingId, "instalment").as("credit")])
-    .select([pendingPaymentId.as("pendingPaymentId"), rejectedPaymentId.as("rejectedPaymentId")])
+    .select(["pendingPaymentId", "rejectedPaymentId"])
     .$if(hasTds, (query) =>
-      query.select([tdsCredited.as("tdsCredited"), tdsInReview.as("tdsInReview")]),
+      query
+        .leftJoin(tdsCredits(bookingId).as("credits"), "credits.dueId", "dues.id")
+        .leftJoin(tdsReviews(bookingId).as("reviews"), "reviews.instalmentId", "dues.id")
+        .select(["tdsCredited", "tdsInReview"]),
     )
     .where("dues.bookingId", "=", bookingId)
     .where("kind", "=", "instalment")

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { choice, id } from "@portal/domain/fields";
 import { NOTICE_CATEGORIES, noticeInput, noticeTerms } from "@portal/domain/notices";
 import { allowIf, isResident, staffWith, unitResident } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { newestFirst, pageQuery } from "#platform/paging";
 import { firstOrNotFound } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
@@ -105,18 +106,21 @@ const routes = [
   }),
 ];
 
+const topUnread = compiledOnce((ctx, booking) =>
+  noticesOf(ctx, booking)
+    .where((row) => row.not(isRead(booking)))
+    .selectAll()
+    .select(sql`count(*) over ()`.as("unreadCount"))
+    .orderBy(sql`category = 'alert'`, "desc")
+    .orderBy("postedAt", "desc")
+    .limit(sql.lit(1)),
+);
+
 const card = {
   when: isResident,
   shape: z.object({ unreadCount: shapes.count, top: noticeShape.nullable() }),
   async load({ ctx, booking }) {
-    const top = await noticesOf(ctx, booking)
-      .where((row) => row.not(isRead(booking)))
-      .selectAll()
-      .select(sql`count(*) over ()`.as("unreadCount"))
-      .orderBy(sql`category = 'alert'`, "desc")
-      .orderBy("postedAt", "desc")
-      .limit(1)
-      .executeTakeFirst();
+    const [top] = await topUnread(ctx, booking);
     return { unreadCount: top?.unreadCount ?? 0, top: top ?? null };
   },
 };

@@ -2,6 +2,7 @@ import { SECOND } from "@portal/domain/dates";
 import { choice, id } from "@portal/domain/fields";
 import { VISITOR_STATUSES } from "@portal/domain/visitors";
 import { staffWith } from "#modules/access/service";
+import { searchUnitLabel } from "#modules/homes/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { eraseInvitations, expireVisitors } from "./entries.js";
@@ -15,12 +16,12 @@ const staffRoutes = resourceRoutes({
   read: staffWith("facility"),
   select: (ctx) =>
     visitors(ctx)
-      .innerJoin("projects", "projects.id", "visitors.projectId")
+      .leftJoin("projects", "projects.id", "visitors.projectId")
       .select("projects.name as projectName"),
   shape: visitorShape.extend({ projectName: shapes.text }),
   present,
   sort: ["createdAt", "desc"],
-  search: ["name", "phone", "unitLabel"],
+  search: ["name", "phone", searchUnitLabel],
   filters: { projectId: id, bookingId: id, status: choice(VISITOR_STATUSES) },
 });
 

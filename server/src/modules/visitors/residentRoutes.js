@@ -3,6 +3,7 @@ import * as z from "zod";
 import { choice } from "@portal/domain/fields";
 import { passInput } from "@portal/domain/visitors";
 import { customer, isResident, memberOfRecord, unitResident } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { newestFirst, pageQuery } from "#platform/paging";
 import * as shapes from "#platform/shapes";
 import { decide } from "./entries.js";
@@ -18,16 +19,18 @@ import {
 
 const host = memberOfRecord("visitors", isResident);
 
+const openAt = compiledOnce((ctx, { bookingId }) =>
+  visitors(ctx)
+    .where("bookingId", "=", bookingId)
+    .where("expiresAt", "is not", null)
+    .orderBy(sql`window_start nulls first`)
+    .orderBy("visitors.createdAt"),
+);
+
 /** Whoever is waiting or expected leads the first page, however old their pass is. */
 async function visitorsOf(ctx, { bookingId }, query) {
   const own = visitors(ctx).where("bookingId", "=", bookingId);
-  const open = query.cursor
-    ? []
-    : await own
-        .where("expiresAt", "is not", null)
-        .orderBy(sql`window_start nulls first`)
-        .orderBy("visitors.createdAt")
-        .execute();
+  const open = query.cursor ? [] : await openAt(ctx, { bookingId });
   const past = await newestFirst(own.where("expiresAt", "is", null), "visitors.createdAt", query);
   // Someone decided between the two reads is in both.
   const latest = new Map([...open, ...past.items].map((row) => [row.id, row]));
@@ -88,12 +91,14 @@ export const residentRoutes = [
   },
 ];
 
+const waitingAt = compiledOnce((ctx, { bookingId }) =>
+  waitingVisitors(ctx).where("bookingId", "=", bookingId),
+);
+
 export const homeCards = {
   visitors: {
     when: isResident,
     shape: z.object({ waiting: z.array(visitorShape) }),
-    load: async ({ ctx, booking }) => ({
-      waiting: await waitingVisitors(ctx).where("bookingId", "=", booking.bookingId).execute(),
-    }),
+    load: async ({ ctx, booking }) => ({ waiting: await waitingAt(ctx, booking) }),
   },
 };

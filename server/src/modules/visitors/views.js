@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { VISITOR_STATUSES, visitorStatus } from "@portal/domain/visitors";
 import { unitLabelSql } from "#modules/homes/service";
-import { firstOrNotFound } from "#platform/queries";
+import { extended, firstOrNotFound } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 /** What guards and staff see: everything but the pass code. */
@@ -27,8 +27,8 @@ export const ownVisitorShape = visitorShape.extend({ passCode: shapes.text.nulla
 export const visitors = (ctx) =>
   ctx.db
     .selectFrom("visitors")
-    .innerJoin("bookings", "bookings.id", "visitors.bookingId")
-    .innerJoin("units", "units.id", "bookings.unitId")
+    .leftJoin("bookings", "bookings.id", "visitors.bookingId")
+    .leftJoin("units", "units.id", "bookings.unitId")
     .selectAll("visitors")
     .select(["bookings.unitId", unitLabelSql.as("unitLabel")]);
 
@@ -38,7 +38,7 @@ export const waitingVisitors = (ctx) =>
     .where("expiresAt", ">", ctx.clock.now())
     .orderBy("createdAt");
 
-export const present = (row, ctx) => ({ ...row, status: visitorStatus(row, ctx.clock.now()) });
+export const present = (row, ctx) => extended(row, { status: visitorStatus(row, ctx.clock.now()) });
 
 export const shown = async (ctx, { id }) =>
   present(await firstOrNotFound(visitors(ctx).where("visitors.id", "=", id)), ctx);
