@@ -32,7 +32,7 @@ function Submit({ children, color }) {
 
 function ActionDialog({ title, submitLabel, color, width, onSend, onClose, children, ...form }) {
   const [refusal, setRefusal] = useState(null);
-  const hasTyped = useRef(false);
+  const [dialog, hasTyped] = [useRef(), useRef(false)];
 
   function closeOnEscape(event, reason) {
     if (reason !== "escapeKeyDown") return;
@@ -40,14 +40,18 @@ function ActionDialog({ title, submitLabel, color, width, onSend, onClose, child
   }
 
   const submit = (values) =>
-    onSend(values).catch((error) => {
-      setRefusal(error.message);
-      return error.body?.fields;
+    onSend(values).catch(({ message, body }) => {
+      const isBesideInput = [...(dialog.current?.querySelectorAll("[name]") ?? [])].some(
+        ({ name }) => body?.fields?.[name],
+      );
+      setRefusal(isBesideInput ? null : message);
+      return body?.fields;
     });
 
   return (
     <Dialog
       open
+      ref={dialog}
       fullWidth
       maxWidth={width}
       onClose={closeOnEscape}

@@ -8,6 +8,7 @@ import { Frame } from "./Frame.jsx";
 import { addedBySections } from "./sections.js";
 import { SignInPage } from "./SignInPage.jsx";
 import { theme } from "./theme.js";
+import { Toast } from "./Toast.jsx";
 import { wording } from "./wording.js";
 
 const queryClient = new QueryClient({
@@ -30,6 +31,7 @@ export const Console = () => (
     layout={Frame}
     dashboard={Dashboard}
     loginPage={SignInPage}
+    notification={Toast}
     requireAuth
     disableTelemetry
   >

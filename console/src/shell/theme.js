@@ -45,8 +45,9 @@ export const theme = {
   components: {
     MuiTextField: fieldDefaults,
     MuiFormControl: fieldDefaults,
+    // Inputs are required unless they say "optional", so none carries a star.
+    MuiInputLabel: { styleOverrides: { root: { "& [aria-hidden]": { display: "none" } } } },
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
-    MuiSelect: { defaultProps: { MenuProps: { slotProps: { list: { dense: true } } } } },
     MuiButtonBase: {
       defaultProps: { disableRipple: true },
       styleOverrides: { root: { "&.Mui-focusVisible": focusRing, "&:active": { opacity: 0.8 } } },

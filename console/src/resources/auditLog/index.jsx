@@ -20,8 +20,8 @@ const filters = [
 const list = (
   <RecordTable filters={filters} expand={Details} rowClick="expand" empty="No staff actions here.">
     <Col source="at" label="When" field={InstantField} />
-    <Col source="staffName" label="Who" />
-    <Col source="action" />
+    <Col source="staffName" label="Who" sx={{ minWidth: 130 }} />
+    <Col source="action" sx={{ minWidth: 260 }} />
     <Col
       label="Record"
       render={({ recordName, details }) => recordName || (details?.name ?? details?.title)}

@@ -98,8 +98,8 @@ export const AssignButton = ({ credit }) => (
     <Suggestions credit={credit} />
     <RecordInput source="bookingId" reference="bookings" label="Booking" />
     <SideBySide>
-      <ChoiceInput source="targetType" label="Towards" values={KIND_LABELS} />
-      <ChoiceInput source="method" values={labelsOf(CREDIT_METHODS, METHOD_LABELS)} />
+      <ChoiceInput source="targetType" label="Towards" values={KIND_LABELS} isRequired />
+      <ChoiceInput source="method" values={labelsOf(CREDIT_METHODS, METHOD_LABELS)} isRequired />
     </SideBySide>
     <TextInput source="payerName" label="Paid by" helperText="The first owner, if left empty" />
     <BooleanInput

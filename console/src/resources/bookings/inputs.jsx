@@ -31,6 +31,7 @@ export function PriceInputs({ dayLabel = "Booked on" }) {
       <SelectInput
         source="gstRate"
         label="GST"
+        isRequired
         choices={rates.map((id) => ({ id, name: percentLabel(id) }))}
       />
       <DayInput source="bookedOn" label={dayLabel} />

@@ -22,7 +22,7 @@ function PaperInputs({ papers }) {
   const [paper, projectId] = useWatch({ name: ["paper", "projectId"] });
   return (
     <>
-      <ChoiceInput source="paper" values={paperLabels(papers)} />
+      <ChoiceInput source="paper" values={paperLabels(papers)} isRequired />
       {paper === "architectCertificate" && projectId && (
         <RecordInput
           source="milestoneId"

@@ -13,7 +13,7 @@ function whenDue({ dueDate, step }) {
 
 const COLUMNS = [
   { title: "Instalment", cell: (item) => item.label, total: () => "Total" },
-  { title: "Due", cell: whenDue },
+  { title: "Due", cell: whenDue, sx: { minWidth: 112 } },
   moneyColumn("Amount with GST", (item) => item.amount),
 ];
 

@@ -77,7 +77,7 @@ function NewMilestone() {
       <TowerInput towers={project?.towers ?? []} />
       {naming}
       <DayInput source="plannedDate" />
-      <ChoiceInput source="status" values={MILESTONE_STATUSES} />
+      <ChoiceInput source="status" values={MILESTONE_STATUSES} isRequired />
       {status === "done" && <DayInput source="actualDate" shouldUnregister />}
     </>
   );

@@ -52,7 +52,7 @@ function ConfirmationInputs({ payment }) {
         say {payment.reference}. Confirming issues the receipt.
       </Note>
       <RupeeInput source="amount" label="Amount received" />
-      <ChoiceInput source="method" values={labelsOf(methods, METHOD_LABELS)} />
+      <ChoiceInput source="method" values={labelsOf(methods, METHOD_LABELS)} isRequired />
       {typed.method !== "gateway" && <TextInput source="bankReference" />}
       <DayInput source="receivedOn" />
       {warningsOf(payment, typed).map((warning) => (

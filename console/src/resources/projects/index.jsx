@@ -22,8 +22,8 @@ const Inputs = () => (
   <>
     <TextInput source="name" />
     <TextInput source="city" />
-    <TextInput source="address" multiline />
-    <ChoiceInput source="status" values={PROJECT_STATUSES} />
+    <TextInput source="address" label="Address (optional)" multiline />
+    <ChoiceInput source="status" values={PROJECT_STATUSES} isRequired />
     <NumberInput source="overallPercent" label="Percent built" />
     <TextInput source="reraNumber" label="RERA number" />
     <TextInput

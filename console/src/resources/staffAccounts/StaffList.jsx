@@ -23,7 +23,7 @@ const AccountDialog = (props) => (
   <ActionButton schema={staffAccountInput} {...props}>
     <TextInput source="name" />
     <TextInput source="email" type="email" autoComplete="off" />
-    <ChoiceInput source="role" values={ROLES} />
+    <ChoiceInput source="role" values={ROLES} isRequired />
     <OwnPasswordInput />
   </ActionButton>
 );

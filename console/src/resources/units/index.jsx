@@ -3,6 +3,7 @@ import { unitInput } from "@portal/domain/homes";
 import { NumberInput, TextInput } from "react-admin";
 import { formPages } from "../../kit/formPages.jsx";
 import { projectFilter, RecordInput } from "../../kit/inputs.jsx";
+import { SideBySide } from "../../kit/layout.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { UnitPage, unitStatusChip } from "./UnitPage.jsx";
 
@@ -29,12 +30,18 @@ const list = (
 const Inputs = ({ isEdit }) => (
   <>
     <RecordInput source="projectId" reference="projects" label="Project" readOnly={isEdit} />
-    <TextInput source="tower" />
-    <TextInput source="number" />
-    <NumberInput source="floor" />
-    <TextInput source="layout" helperText="Such as 2 BHK" />
-    <NumberInput source="carpetAreaSqft" label="Carpet area (sq ft)" />
-    <TextInput source="parking" />
+    <SideBySide>
+      <TextInput source="tower" />
+      <TextInput source="number" />
+      <NumberInput source="floor" helperText="Optional" />
+      <TextInput source="layout" helperText="Optional, such as 2 BHK" />
+      <NumberInput
+        source="carpetAreaSqft"
+        label="Carpet area (sq ft)"
+        helperText="Needed for bills by area"
+      />
+      <TextInput source="parking" helperText="Optional" />
+    </SideBySide>
   </>
 );
 
