@@ -28,7 +28,10 @@ test("every page of the menu, its form and its first record load cleanly", async
     }
 
     async function inspectRecord(row) {
+      const listAddress = page.url();
+      const unfolds = (await row.locator("[aria-expanded]").count()) > 0;
       await row.press("Enter");
+      if (!unfolds) await expect(page).not.toHaveURL(listAddress);
       await inspect();
       for (const tab of (await content.locator("a[role=tab]").all()).slice(1)) {
         await tab.click();

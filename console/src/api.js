@@ -23,7 +23,7 @@ export async function callApi(method, url, body) {
   });
   const answer = await response
     .json()
-    .catch(() => ({ message: "The server did not answer. Try again" }));
+    .catch(() => ({ message: "The server did not answer as it should" }));
   if (response.ok) return answer;
   const errors = answer.fields && { ...answer.fields, root: { serverError: answer.message } };
   throw new HttpError(answer.message, response.status, { ...answer, errors });

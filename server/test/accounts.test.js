@@ -258,6 +258,17 @@ describe("maintenance bills", () => {
     );
   });
 
+  test("an ended booking's bill is told apart from those still collected", async () => {
+    const home = await make.home({ isHandedOver: true });
+    await bill(home);
+    const listed = async (isEnded) =>
+      (await facility.get(`/staff/bills?bookingId=${home.booking.id}&isEnded=${isEnded}`)).items;
+    assert.equal((await listed(false))[0].endedAt, null);
+    await clerk.post(`/staff/bookings/${home.booking.id}/cancel`, { reason: "Sold back" });
+    assert.deepEqual(await listed(false), []);
+    assert.ok((await listed(true))[0].endedAt);
+  });
+
   test("an unpaid bill can be corrected or deleted, and one with money on it stays", async () => {
     const home = await make.home({ isHandedOver: true });
     const mistaken = await bill(home, { dueDate: make.day(-1) });

@@ -10,7 +10,7 @@ export const Failure = ({ error, refetch }) => (
       </Button>
     }
   >
-    {error.message}
+    {error.status === 404 ? "This does not exist. It may have been deleted." : error.message}
   </Alert>
 );
 

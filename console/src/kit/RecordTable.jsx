@@ -1,11 +1,13 @@
 import { Box, Button } from "@mui/material";
 import {
+  CreateButton,
   DataTable,
   DataTableBody,
   DataTableRow,
   List,
   Pagination,
   SearchInput,
+  TopToolbar,
   useListContext,
   useResourceDefinition,
 } from "react-admin";
@@ -93,6 +95,11 @@ const Pages = () =>
     <Pagination rowsPerPageOptions={[FEWEST_PER_PAGE, 25, 50, 100]} />
   );
 
+// react-admin's own toolbar adds a filter menu, which has nothing to offer here.
+const CreateAction = () => (
+  <TopToolbar>{useResourceDefinition().hasCreate && <CreateButton />}</TopToolbar>
+);
+
 const searchBox = (
   <SearchInput key="q" source="q" slotProps={{ htmlInput: { "aria-label": "Search" } }} alwaysOn />
 );
@@ -117,6 +124,7 @@ export function RecordTable({
     <List
       filters={allFilters.length > 0 ? allFilters : undefined}
       perPage={25}
+      actions={<CreateAction />}
       pagination={<Pages />}
       exporter={false}
       empty={false}

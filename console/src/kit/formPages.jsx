@@ -7,6 +7,7 @@ import {
   SimpleForm,
   Toolbar,
   useEditContext,
+  useRecordContext,
 } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { FAILS_IN_PLACE, Loaded } from "./Loaded.jsx";
@@ -16,12 +17,15 @@ export const checkedBy = (schema) => schema && zodResolver(schema, undefined, { 
 /** True while an UploadsInput of this form is still sending files. */
 export const useIsUploading = () => Boolean(useWatch({ name: "isUploading" }));
 
-const Buttons = ({ isEdit }) => (
-  <Toolbar sx={{ justifyContent: "space-between" }}>
-    <SaveButton alwaysEnable={!useIsUploading()} disabled={useIsUploading()} />
-    {isEdit && <DeleteButton mutationMode="pessimistic" />}
-  </Toolbar>
-);
+function Buttons({ isDeletable }) {
+  const [record, isUploading] = [useRecordContext(), useIsUploading()];
+  return (
+    <Toolbar sx={{ justifyContent: "space-between" }}>
+      <SaveButton alwaysEnable={!isUploading} disabled={isUploading} />
+      {record?.id && isDeletable(record) && <DeleteButton mutationMode="pessimistic" />}
+    </Toolbar>
+  );
+}
 
 function EditedRecord({ children }) {
   const { record, error, refetch } = useEditContext();
@@ -39,12 +43,13 @@ export function formPages({
   defaults,
   redirect = "list",
   maxWidth = 680,
+  isDeletable = () => true,
 }) {
   const form = (isEdit) => (
     <SimpleForm
       resolver={checkedBy(isEdit ? editSchema : schema)}
       defaultValues={isEdit ? undefined : defaults}
-      toolbar={<Buttons isEdit={isEdit} />}
+      toolbar={<Buttons isDeletable={isDeletable} />}
       warnWhenUnsavedChanges
     >
       <Inputs isEdit={isEdit} />

@@ -1,5 +1,6 @@
 import { Link, ReferenceField } from "react-admin";
 import { useCanCall } from "./hooks.js";
+import { Lines } from "./text.jsx";
 
 /** The address of a list, narrowed by `filter`. */
 export const listPath = (resource, filter) =>
@@ -15,6 +16,30 @@ export function BookingLink({ id, tab, children }) {
   );
 }
 
+/** A table cell that says whose home a row is about. */
+export const HomeCell = ({ bookingId, unitLabel, projectName, name, tab }) => (
+  <Lines
+    first={
+      <>
+        <BookingLink id={bookingId} tab={tab}>
+          {unitLabel}
+        </BookingLink>{" "}
+        {name}
+      </>
+    }
+    second={projectName}
+    sx={{ minWidth: 130 }}
+  />
+);
+
+/** The same, for a row that has only a `bookingId`. */
 export const BookingField = () => (
-  <ReferenceField source="bookingId" reference="bookings" link="show" />
+  <ReferenceField
+    source="bookingId"
+    reference="bookings"
+    link={false}
+    render={({ referenceRecord: booking }) =>
+      booking && <HomeCell {...booking} bookingId={booking.id} name={booking.ownerNames[0]} />
+    }
+  />
 );

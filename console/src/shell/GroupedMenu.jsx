@@ -2,6 +2,7 @@ import Chevron from "@mui/icons-material/ExpandMore";
 import Inbox from "@mui/icons-material/InboxOutlined";
 import { Box, MenuItem } from "@mui/material";
 import { colours } from "@portal/domain/look";
+import { useEffect } from "react";
 import { Menu, useSidebarState, useStore } from "react-admin";
 import { useLocation } from "react-router-dom";
 import { useMenuGroups, useWaitingWork, workOn } from "./navigation.js";
@@ -45,11 +46,8 @@ function Count({ work }) {
 }
 
 /** Until staff fold or unfold a group, it is open if it fits or holds the current page. */
-function useFolding(groups) {
-  const { pathname } = useLocation();
+function useFolding(groups, current) {
   const [chosen, setChosen] = useStore("menu.openGroups", {});
-  const here = `/${pathname.split("/")[1]}`;
-  const current = groups.find(({ links }) => links.some(({ path }) => path === here))?.name;
   const setOpen = (name, isOpen) => setChosen({ ...chosen, [name]: isOpen });
   const fits = (at) =>
     groups.slice(0, at + 1).flatMap(({ links }) => links).length <= LINKS_THAT_FIT;
@@ -60,9 +58,22 @@ function useFolding(groups) {
   });
 }
 
+/** Keeps the current page's link in view, and names the browser's tab after it. */
+function useCurrentLink(groups) {
+  const here = `/${useLocation().pathname.split("/")[1]}`;
+  const link = groups.flatMap(({ links }) => links).find(({ path }) => path === here);
+  const label = link?.label;
+  useEffect(() => {
+    document.title = label ? `${label} · Staff console` : "Staff console";
+    document.querySelector(".RaMenuItemLink-active")?.scrollIntoView({ block: "nearest" });
+  }, [label]);
+  return link;
+}
+
 export function GroupedMenu() {
   const [isWide] = useSidebarState();
-  const groups = useFolding(useMenuGroups());
+  const allowed = useMenuGroups();
+  const groups = useFolding(allowed, useCurrentLink(allowed)?.group);
   const work = useWaitingWork().data?.items ?? [];
 
   const headingOf = ({ name, links, isOpen, toggle }) => (

@@ -4,6 +4,8 @@ const fieldDefaults = {
   defaultProps: { variant: "outlined", size: "small", margin: "dense", fullWidth: true },
 };
 
+const SIDEBAR_WIDTH = 248;
+
 const focusRing = { outline: `2px solid ${colours.action}`, outlineOffset: -2 };
 
 // One size wherever they stand, except in a table's row.
@@ -29,12 +31,12 @@ export const theme = {
     warning: { main: colours.warn },
     success: { main: colours.good },
     info: { main: colours.busy },
-    text: { primary: colours.ink, secondary: colours["muted-on-fill"] },
+    text: { primary: colours.ink, secondary: colours["muted-on-fill"], disabled: colours.muted },
     background: { default: colours.page },
     divider: colours.hairline,
   },
   shape: { borderRadius: radii.field },
-  sidebar: { width: 236, closedWidth: 52 },
+  sidebar: { width: SIDEBAR_WIDTH, closedWidth: 52 },
   typography: {
     fontFamily: "system-ui, sans-serif",
     body1: { fontSize: 15 },
@@ -47,6 +49,7 @@ export const theme = {
     MuiFormControl: fieldDefaults,
     // Inputs are required unless they say "optional", so none carries a star.
     MuiInputLabel: { styleOverrides: { root: { "& [aria-hidden]": { display: "none" } } } },
+    MuiFormHelperText: { styleOverrides: { root: { marginTop: 2, marginBottom: 4 } } },
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
     MuiButtonBase: {
       defaultProps: { disableRipple: true },
@@ -101,6 +104,12 @@ export const theme = {
         },
       },
     },
+    RaSidebar: {
+      styleOverrides: {
+        root: { "& .RaSidebar-fixed": { scrollbarWidth: "thin", maxWidth: SIDEBAR_WIDTH } },
+      },
+    },
+    RaMenu: { styleOverrides: { root: { maxWidth: "100%" } } },
     RaListToolbar: {
       styleOverrides: { root: { padding: "8px 0", gap: 16, flexWrap: "nowrap" } },
     },
@@ -108,6 +117,7 @@ export const theme = {
     RaFilterForm: {
       styleOverrides: { root: { "& .RaFilterForm-filterFormInput": { width: 216 } } },
     },
+    RaConfirm: { styleOverrides: { root: { "& .MuiButton-startIcon": { display: "none" } } } },
     RaCreateButton: { defaultProps: { variant: "contained" } },
     RaEditButton: { defaultProps: { variant: "outlined" } },
     RaSaveButton: { defaultProps: { icon: null } },

@@ -104,7 +104,7 @@ export const AssignButton = ({ credit }) => (
     <TextInput source="payerName" label="Paid by" helperText="The first owner, if left empty" />
     <BooleanInput
       source="isSeparatePayment"
-      label="Separate from any payment of this amount around that day"
+      label="This is new money, even if the same amount was recorded around that day"
     />
   </ActionButton>
 );

@@ -18,7 +18,11 @@ const TABS = {
 };
 
 const list = (
-  <RecordTable filters={[projectFilter]} tabs={TABS} empty="No bookings here.">
+  <RecordTable
+    filters={[projectFilter]}
+    tabs={TABS}
+    empty="No bookings here. Create one, or bring in a spreadsheet under Imports."
+  >
     <Col source="unitLabel" label="Unit" />
     <Col source="projectName" label="Project" />
     <Col source="ownerNames" label="Owners" field={NamesField} />

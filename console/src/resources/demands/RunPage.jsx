@@ -54,7 +54,7 @@ function Run({ run }) {
         rowClick={false}
         empty="No letters here."
       >
-        <Col source="unitLabel" label="Booking" field={BookingField} />
+        <Col source="unitLabel" label="Home" field={BookingField} />
         <Col source="ownerNames" label="Addressed to" field={NamesField} disableSort />
         <Col source="amount" label="Demanded" field={RupeeField} align="right" />
         <Col source="openedAt" label="Seen by an owner" render={delivery} />

@@ -3,9 +3,9 @@ import { instantLabel } from "@portal/domain/dates";
 import { EXPECTED_PAPERS, PAPERS } from "@portal/domain/documents";
 import { TopToolbar, useGetList, useRecordContext } from "react-admin";
 import { Link as RouterLink } from "react-router-dom";
-import { DayField, InstantField, NamesField, StatusChip } from "../../kit/fields.jsx";
+import { DayField, InstantField, StatusChip } from "../../kit/fields.jsx";
 import { ChoiceInput, projectFilter } from "../../kit/inputs.jsx";
-import { BookingLink } from "../../kit/links.jsx";
+import { HomeCell } from "../../kit/links.jsx";
 import { Col, NestedTable, RecordTable } from "../../kit/RecordTable.jsx";
 import { Lines } from "../../kit/text.jsx";
 import { AddToBooking, AddToProject, audienceOf, DocumentActions } from "./actions.jsx";
@@ -101,10 +101,13 @@ const MissingPapers = ({ booking }) => (
   </Stack>
 );
 
-const unitLink = ({ id, unitLabel }) => (
-  <BookingLink id={id} tab="documents">
-    {unitLabel}
-  </BookingLink>
+const homeOf = (booking) => (
+  <HomeCell
+    {...booking}
+    bookingId={booking.id}
+    name={booking.ownerNames.join(", ")}
+    tab="documents"
+  />
 );
 
 export const missingList = (
@@ -114,9 +117,7 @@ export const missingList = (
     rowClick={false}
     empty="Every booking here has the papers that its stage calls for."
   >
-    <Col source="unitLabel" label="Unit" render={unitLink} />
-    <Col source="projectName" label="Project" />
-    <Col source="ownerNames" label="Owners" field={NamesField} />
+    <Col source="unitLabel" label="Home" render={homeOf} sx={{ width: "35%" }} />
     <Col source="bookedOn" field={DayField} />
     <Col label="Missing" render={(booking) => <MissingPapers booking={booking} />} />
   </RecordTable>
@@ -128,7 +129,7 @@ export function BookingDocuments() {
   return (
     <>
       <Stack direction="row" sx={{ alignItems: "center", flexWrap: "wrap", gap: 1 }}>
-        <AddToBooking booking={booking} variant="outlined" />
+        {!booking.endedAt && <AddToBooking booking={booking} variant="outlined" />}
         {lacking && (
           <>
             <Typography variant="body2" color="textSecondary" sx={{ ml: 2 }}>

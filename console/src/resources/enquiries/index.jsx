@@ -1,7 +1,9 @@
 import Mail from "@mui/icons-material/MailOutlined";
+import { phoneLabel } from "@portal/domain/phones";
 import { ActionButton } from "../../kit/ActionButton.jsx";
-import { InstantField, PhoneField, StatusChip } from "../../kit/fields.jsx";
+import { InstantField, StatusChip } from "../../kit/fields.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 
 const handling = ({ handledAt, name }) =>
   handledAt ? (
@@ -16,6 +18,10 @@ const handling = ({ handledAt, name }) =>
     </ActionButton>
   );
 
+const sender = ({ name, phone, email }) => (
+  <Lines first={name} second={[phone && phoneLabel(phone), email].filter(Boolean).join(" · ")} />
+);
+
 const list = (
   <RecordTable
     tabs={{ All: {}, Waiting: { isHandled: false } }}
@@ -23,11 +29,9 @@ const list = (
     empty="No messages from the contact form here."
   >
     <Col source="createdAt" label="Sent" field={InstantField} />
-    <Col source="name" />
-    <Col source="phone" field={PhoneField} />
-    <Col source="email" />
-    <Col source="message" />
-    <Col label="State" render={handling} />
+    <Col source="name" label="From" render={sender} />
+    <Col source="message" sx={{ width: "45%", whiteSpace: "pre-line", overflowWrap: "anywhere" }} />
+    <Col label="State" align="right" render={handling} />
   </RecordTable>
 );
 

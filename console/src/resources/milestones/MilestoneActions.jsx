@@ -67,14 +67,14 @@ export function MilestoneActions({ milestone }) {
           <TextInput source="reason" multiline helperText="Buyers read this" />
         </ActionButton>
       )}
-      {allows("reopen") && (
+      {allows("reopen") && !milestone.isDemanded && (
         <ActionButton
           label="Reopen"
           color="inherit"
           route={route("reopen")}
           done="Milestone reopened"
         >
-          <p>Use this if “{title}” was marked done by mistake and no demands were raised for it.</p>
+          <p>Use this if “{title}” was marked done by mistake.</p>
         </ActionButton>
       )}
     </RowActions>

@@ -43,7 +43,7 @@ const list = (
   <RecordTable
     filters={[projectFilter, <TextInput key="tower" source="tower" helperText={false} alwaysOn />]}
     tabs={TABS}
-    empty="No milestones here."
+    empty="No milestones here. Create one for each stage that buyers follow."
   >
     <Col source="order" />
     <Col
@@ -121,6 +121,7 @@ export default {
         editSchema: milestoneNaming,
         Inputs: ({ isEdit }) => (isEdit ? <SavedMilestone /> : <NewMilestone />),
         defaults: { status: "pending" },
+        isDeletable: ({ updateCount, isDemanded }) => updateCount === 0 && !isDemanded,
       }),
     },
   ],

@@ -6,7 +6,7 @@ import {
   METHOD_LABELS,
   USUAL_BANK_REFERENCE,
 } from "@portal/domain/payments";
-import { TextInput } from "react-admin";
+import { BooleanInput, TextInput } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { labelsOf } from "../../kit/fields.jsx";
@@ -55,6 +55,12 @@ function ConfirmationInputs({ payment }) {
       <ChoiceInput source="method" values={labelsOf(methods, METHOD_LABELS)} isRequired />
       {typed.method !== "gateway" && <TextInput source="bankReference" />}
       <DayInput source="receivedOn" />
+      {payment.providerRef && typed.method !== "gateway" && (
+        <BooleanInput
+          source="isSeparatePayment"
+          label="A separate payment from anything paid online"
+        />
+      )}
       {warningsOf(payment, typed).map((warning) => (
         <Alert key={warning} severity="warning" sx={{ mb: 1 }}>
           {warning}

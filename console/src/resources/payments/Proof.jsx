@@ -2,7 +2,14 @@ import { Box, Link, Stack } from "@mui/material";
 import { useApi } from "../../kit/hooks.js";
 import { Loaded } from "../../kit/Loaded.jsx";
 
-const FRAME = { width: "100%", height: 440, border: 0, borderRadius: 1, bgcolor: "action.hover" };
+const FRAME = {
+  width: "100%",
+  height: 440,
+  border: 1,
+  borderColor: "divider",
+  borderRadius: 1,
+  bgcolor: "action.hover",
+};
 
 function ProofView({ fileUrl }) {
   const query = useApi(`${fileUrl}/link`, {}, { gcTime: 0, refetchOnWindowFocus: false });

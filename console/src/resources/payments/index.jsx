@@ -5,12 +5,12 @@ import { TopToolbar } from "react-admin";
 import { FileLinkField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
 import { RowActions } from "../../kit/layout.jsx";
+import { HomeCell } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { Lines } from "../../kit/text.jsx";
 import { ReverseButton } from "../ledger/corrections.jsx";
 import { RecordPaymentButton } from "../ledger/RecordPaymentButton.jsx";
 import { Decisions } from "./Decisions.jsx";
-import { HomeLink } from "./HomeLink.jsx";
 
 const TABS = {
   All: {},
@@ -70,10 +70,10 @@ const list = (
     actions={toolbar}
     filters={[projectFilter]}
     rowClick={false}
-    empty="No payments here."
+    empty="No payments here. They appear as buyers pay, or as you record them."
   >
     <Col source="createdAt" label="Started" render={started} />
-    <Col label="Home" render={(payment) => <HomeLink record={payment} />} />
+    <Col label="Home" render={(it) => <HomeCell {...it} name={it.payerName} tab="ledger" />} />
     <Col
       label="For"
       render={(it) => <Lines first={it.targetLabel ?? "Oldest dues"} second={it.reference} />}

@@ -32,7 +32,10 @@ const thumbnails = ({ photoUrls }) => (
 );
 
 const list = (
-  <RecordTable filters={[projectFilter]} empty="No updates posted yet.">
+  <RecordTable
+    filters={[projectFilter]}
+    empty="No updates posted yet. Create one to show buyers photos of the work."
+  >
     <Col source="postedAt" label="Posted" field={InstantField} />
     <Col source="milestoneTitle" label="Milestone">
       <ReferenceField source="milestoneId" reference="milestones" link={false} />

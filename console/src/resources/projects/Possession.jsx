@@ -1,6 +1,6 @@
 // A project's or tower's way to possession: the forecast, the certificate and the offers.
 import { certificateInput, forecastInput, towerChoice } from "@portal/domain/possession";
-import { TextInput } from "react-admin";
+import { TextInput, useGetList } from "react-admin";
 import { ActionButton } from "../../kit/ActionButton.jsx";
 import { DayField, InstantField } from "../../kit/fields.jsx";
 import { Heading } from "../../kit/Heading.jsx";
@@ -49,6 +49,26 @@ export const Forecasts = ({ project }) => (
 const offersMade = ({ offered, notReady }) =>
   `Homes offered: ${offered}.${notReady ? ` Still without a certificate or an agreement: ${notReady}.` : ""}`;
 
+function OfferButton({ project }) {
+  const { total } = useGetList("occupancy-certificates", { filter: { projectId: project.id } });
+  if (!total) return null;
+  return (
+    <ActionButton
+      label="Offer possession"
+      variant="outlined"
+      route="POST /staff/projects/:id/possession-offers"
+      schema={towerChoice}
+      done={offersMade}
+    >
+      <p>
+        Each home with a certificate and a registered agreement gets a possession letter dated
+        today. Homes already offered are left alone.
+      </p>
+      <TowerInput towers={project.towers} />
+    </ActionButton>
+  );
+}
+
 const deleteCertificate = () => (
   <ActionButton
     label="Delete"
@@ -82,19 +102,7 @@ export const Certificates = ({ project }) => (
           single
         />
       </ActionButton>
-      <ActionButton
-        label="Offer possession"
-        variant="outlined"
-        route="POST /staff/projects/:id/possession-offers"
-        schema={towerChoice}
-        done={offersMade}
-      >
-        <p>
-          Each home with a certificate and a registered agreement gets a possession letter dated
-          today. Homes already offered are left alone.
-        </p>
-        <TowerInput towers={project.towers} />
-      </ActionButton>
+      <OfferButton project={project} />
     </Heading>
     <NestedTable
       resource="occupancy-certificates"

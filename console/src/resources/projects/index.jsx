@@ -42,7 +42,12 @@ export default {
       menu: { group: "Homes", order: 40, label: "Projects", icon: Apartment },
       list,
       show: ProjectPage,
-      ...formPages({ schema: projectInput, Inputs, defaults }),
+      ...formPages({
+        schema: projectInput,
+        Inputs,
+        defaults,
+        isDeletable: ({ unitCount }) => unitCount === 0,
+      }),
     },
   ],
 };

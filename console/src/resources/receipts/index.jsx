@@ -6,6 +6,7 @@ import { DayField, RupeeField, StatusChip } from "../../kit/fields.jsx";
 import { projectFilter } from "../../kit/inputs.jsx";
 import { BookingField } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
+import { Lines } from "../../kit/text.jsx";
 import { ReverseButton } from "../ledger/corrections.jsx";
 import { RecordPaymentButton } from "../ledger/RecordPaymentButton.jsx";
 
@@ -44,9 +45,11 @@ const list = (
   >
     <Col source="number" render={numberOf} />
     <Col source="receivedOn" label="Received" field={DayField} />
-    <Col label="Booking" field={BookingField} />
-    <Col source="method" render={({ method }) => METHOD_LABELS[method]} />
-    <Col source="bankReference" label="Reference" />
+    <Col label="Home" field={BookingField} />
+    <Col
+      source="method"
+      render={(it) => <Lines first={METHOD_LABELS[it.method]} second={it.bankReference} />}
+    />
     <Col source="amount" field={RupeeField} align="right" />
     <Col label="Actions" render={actionOf} align="right" />
   </RecordTable>

@@ -3,7 +3,7 @@ import { ARREARS_AGES } from "@portal/domain/accounts";
 import { dayLabel, daysAfter, monthLabel } from "@portal/domain/dates";
 import { sumOf } from "@portal/domain/money";
 import { METHOD_LABELS } from "@portal/domain/payments";
-import { BookingLink } from "../../kit/links.jsx";
+import { HomeCell } from "../../kit/links.jsx";
 import { moneyColumn } from "../../kit/PlainTable.jsx";
 
 const money = (title, amountOf) => moneyColumn(title, amountOf, "");
@@ -46,15 +46,14 @@ function collections({ items }) {
   };
 }
 
-const ledgerLink = ({ id, unitLabel, projectName }) => (
-  <BookingLink id={id} tab="ledger">{`${unitLabel}, ${projectName}`}</BookingLink>
+const homeOf = (row) => (
+  <HomeCell {...row} bookingId={row.id} name={row.ownerNames[0]} tab="ledger" />
 );
 
 function arrears({ items, count, byAge }) {
   const ages = ARREARS_AGES.map(({ label }, at) => ({ name: label, amount: byAge[at] }));
   const columns = [
-    { title: "Booking", cell: ledgerLink },
-    { title: "Owners", cell: (row) => row.ownerNames.join(", ") },
+    { title: "Home", cell: homeOf },
     {
       title: "Due since",
       cell: (row) => dayLabel(row.oldestDueDate),

@@ -9,9 +9,9 @@ import { DayField, FileLinkField, RupeeField, StatusChip } from "../../kit/field
 import { useApi } from "../../kit/hooks.js";
 import { DayInput, projectFilter, RupeeInput } from "../../kit/inputs.jsx";
 import { RowActions } from "../../kit/layout.jsx";
+import { HomeCell } from "../../kit/links.jsx";
 import { Col, RecordTable } from "../../kit/RecordTable.jsx";
 import { Lines, Note } from "../../kit/text.jsx";
-import { HomeLink } from "../payments/HomeLink.jsx";
 import { BesideProof } from "../payments/Proof.jsx";
 import { RejectButton } from "../payments/RejectButton.jsx";
 
@@ -82,7 +82,7 @@ const list = (
     empty="No TDS proofs here. Buyers send them from an instalment in the app."
   >
     <Col source="paidOn" field={DayField} />
-    <Col label="Home" render={(proof) => <HomeLink record={proof} />} />
+    <Col label="Home" render={(it) => <HomeCell {...it} name={it.payerName} tab="ledger" />} />
     <Col source="instalmentLabel" label="Instalment" />
     <Col source="acknowledgement" />
     <Col source="amount" field={RupeeField} align="right" />

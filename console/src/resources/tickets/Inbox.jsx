@@ -44,7 +44,7 @@ export const inbox = (
     tabs={TABS}
     filters={[projectFilter, deskFilter]}
     rowClick="show"
-    empty="Nothing here for your role to answer."
+    empty="Nothing here for your role to answer. Customers write from the app."
   >
     {columns(<Col source="unitLabel" label="From" render={homeOf} />)}
   </RecordTable>

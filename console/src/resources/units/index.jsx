@@ -16,7 +16,7 @@ const list = (
       Booked: { status: "booked" },
       "Handed over": { status: "handedOver" },
     }}
-    empty="No units here."
+    empty="No units here. Create one, or import bookings, which makes their units."
   >
     <Col source="label" label="Unit" />
     <Col source="projectName" label="Project" />
@@ -53,7 +53,7 @@ export default {
       recordRepresentation: (unit) => `${unit.label}, ${unit.projectName}`,
       list,
       show: UnitPage,
-      ...formPages({ schema: unitInput, Inputs }),
+      ...formPages({ schema: unitInput, Inputs, isDeletable: ({ bookingId }) => !bookingId }),
     },
   ],
 };

@@ -36,8 +36,11 @@ const milestoneRoutes = resourceRoutes({
   select: (ctx) =>
     describedMilestones(ctx)
       .innerJoin("projects", "projects.id", "milestones.projectId")
-      .select("projects.name as projectName"),
-  shape: milestoneShape.extend({ projectName: shapes.text }),
+      .select("projects.name as projectName")
+      .select(
+        sql`exists (select from demand_runs where milestone_id = milestones.id)`.as("isDemanded"),
+      ),
+  shape: milestoneShape.extend({ projectName: shapes.text, isDemanded: z.boolean() }),
   computed: ["isLate", "dateChanges"],
   present: presentMilestone,
   sort: ["order", "asc"],
