@@ -21,6 +21,8 @@ test("from an empty project and three files, a buyer sees the right balance and 
   const on = (offset) => dayFirst(make.day(offset));
   const staff = await consoleOf("accounts", "imports");
   await tap(staff, "Import a file", "link");
+  // The list has a Project box too, and stays until this page is drawn.
+  await expect(staff.getByRole("heading", { name: "Import a file" })).toBeVisible();
   await fillForm(staff, { Project: { pick: project.name } });
 
   const register = (mobile) =>

@@ -8,6 +8,7 @@ async function create(staff, menu, values) {
   // Until then, the Create link on screen belongs to the list before.
   await expect(staff.getByRole("heading", { name: menu, exact: true })).toBeVisible();
   await tap(staff, "Create", "link");
+  await expect(staff.getByRole("heading", { name: /^New / })).toBeVisible();
   await fillForm(staff, values);
 }
 
