@@ -38,8 +38,10 @@ async function makeTrip(pool, reads) {
     return;
   }
   const answers = client.sendTogether(reads);
-  await Promise.all(reads.map(({ resolve, reject }, at) => answers[at].then(resolve, reject)));
-  client.release();
+  reads.forEach(({ resolve, reject }, at) => answers[at].then(resolve, reject));
+  const outcomes = await Promise.allSettled(answers);
+  // An error may be the connection's last word, so the next trip gets a new one.
+  client.release(outcomes.some(({ status }) => status === "rejected"));
 }
 
 /**
