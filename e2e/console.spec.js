@@ -166,4 +166,8 @@ test("a page that cannot load says so in place, and recovers", async ({ portal, 
   }
   await page.context().setOffline(false);
   await expect(page.getByRole("heading", { name: project.name })).toBeVisible();
+
+  await page.goto(`${portal.url}/console/#/receipts`);
+  await expect(page.getByText("This page is for another role")).toBeVisible();
+  expect(await seriousFindings(page, "#main-content")).toEqual([]);
 });

@@ -1,5 +1,11 @@
 import { InputAdornment, TextField } from "@mui/material";
-import { dayInIndia, dayLabel, instantInIndia, timeInIndia } from "@portal/domain/dates";
+import {
+  dayInIndia,
+  dayLabel,
+  instantInIndia,
+  instantLabel,
+  timeInIndia,
+} from "@portal/domain/dates";
 import { groupedRupees, parseRupees } from "@portal/domain/money";
 import { useState } from "react";
 import {
@@ -83,16 +89,19 @@ export function DayInput({ helperText, ...rest }) {
 }
 
 /** Typed in Indian time wherever the browser is, and held as an instant. */
-export const InstantInput = (props) => (
-  <TextInput
-    type="datetime-local"
-    helperText="Indian time"
-    format={(instant) => (instant ? `${dayInIndia(instant)}T${timeInIndia(instant)}` : "")}
-    parse={(typed) => (typed && instantInIndia(...typed.split("T")).toJSON()) || null}
-    slotProps={RAISED_LABEL}
-    {...props}
-  />
-);
+export function InstantInput(props) {
+  const chosen = useWatch({ name: useWrappedSource(props.source) });
+  return (
+    <TextInput
+      type="datetime-local"
+      helperText={chosen ? `${instantLabel(chosen)}, Indian time` : "Indian time"}
+      format={(instant) => (instant ? `${dayInIndia(instant)}T${timeInIndia(instant)}` : "")}
+      parse={(typed) => (typed && instantInIndia(...typed.split("T")).toJSON()) || null}
+      slotProps={RAISED_LABEL}
+      {...props}
+    />
+  );
+}
 
 /** One of `values`: a list of names, or an object of name → label. */
 export function ChoiceInput({ values, ...rest }) {

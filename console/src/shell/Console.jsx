@@ -4,6 +4,7 @@ import { Route } from "react-router-dom";
 import { authProvider } from "./authProvider.js";
 import { Dashboard } from "./Dashboard.jsx";
 import { dataProvider } from "./dataProvider.js";
+import { NoSuchPage, NotAllowed } from "./deadEnds.jsx";
 import { Frame } from "./Frame.jsx";
 import { addedBySections } from "./sections.js";
 import { SignInPage } from "./SignInPage.jsx";
@@ -32,6 +33,8 @@ export const Console = () => (
     dashboard={Dashboard}
     loginPage={SignInPage}
     notification={Toast}
+    catchAll={NoSuchPage}
+    accessDenied={NotAllowed}
     requireAuth
     disableTelemetry
   >

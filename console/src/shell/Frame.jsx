@@ -1,6 +1,7 @@
 import { Stack } from "@mui/material";
 import { AppBar, Layout, TitlePortal, useIsOffline } from "react-admin";
 import { StatusChip } from "../kit/fields.jsx";
+import { Crashed } from "./deadEnds.jsx";
 import { DemoBadge } from "./DemoBadge.jsx";
 import { GroupedMenu } from "./GroupedMenu.jsx";
 
@@ -17,5 +18,5 @@ const TopBar = () => (
 );
 
 export const Frame = (props) => (
-  <Layout {...props} appBar={TopBar} menu={GroupedMenu} appBarAlwaysOn />
+  <Layout {...props} appBar={TopBar} menu={GroupedMenu} error={Crashed} appBarAlwaysOn />
 );

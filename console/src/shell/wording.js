@@ -1,14 +1,9 @@
 import { defaultI18nProvider } from "react-admin";
 
-// In place of react-admin's own talk of elements, logins and URLs.
+// In place of react-admin's own talk of elements and logins.
 const WORDS = {
   "ra.page.create": ({ name }) => `New ${name.toLowerCase()}`,
   "ra.page.edit": ({ name }) => `Edit ${name.toLowerCase()}`,
-  "ra.page.not_found": () => "No such page",
-  "ra.page.access_denied": () => "Not available",
-  "ra.message.not_found": () => "Check the link, or choose a page from the menu.",
-  "ra.message.access_denied": () => "This page is for another role. An admin can change yours.",
-  "ra.message.error": () => "This page could not be shown. Reload it, or go back.",
   "ra.message.delete_title": ({ name }) => `Delete this ${name.toLowerCase()}?`,
   "ra.message.delete_content": () => "This cannot be undone.",
   "ra.message.invalid_form": () => "Nothing was saved. Correct the marked fields",
