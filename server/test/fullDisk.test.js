@@ -1,9 +1,9 @@
-// The files on a tiny disk that really fills. Mounting it takes root, so elsewhere this is skipped.
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
+import { sql } from "kysely";
 import { countOf } from "#platform/queries";
 import { createBooks } from "#test/books";
 import { fileForm } from "#test/client";
@@ -15,6 +15,7 @@ import { samplePhoto } from "#test/samples";
 const portal = await portalForTests({ config: { logLevel: "silent" } });
 const { ctx, make } = portal;
 
+// A tiny disk that really fills. Mounting it takes root, so elsewhere this is skipped.
 test("a full disk refuses uploads clearly, keeps no part of them, and loses no payment", async (t) => {
   const disk = join(ctx.config.dataDir, "files");
   await mkdir(disk, { recursive: true });
@@ -43,4 +44,20 @@ test("a full disk refuses uploads clearly, keeps no part of them, and loses no p
 
   await rm(filler);
   assert.ok((await pdfText((await home.owner.send("GET", fileUrl)).bytes)).includes(receiptNumber));
+});
+
+test("a database that fills halfway through a payment says so, and keeps none of it", async () => {
+  const home = await make.home();
+  const { clerk, paymentForm } = createBooks(portal);
+  const form = paymentForm(home, { amount: LAKH });
+  await sql`create function fill() returns trigger language plpgsql as 'begin raise disk_full; end'`.execute(
+    ctx.db,
+  );
+  await sql`create trigger fill before insert on receipts execute function fill()`.execute(ctx.db);
+  const { status, body } = await clerk.send("POST", "/staff/ledger/payments", form);
+  await sql`drop trigger fill on receipts`.execute(ctx.db);
+
+  assert.deepEqual([status, body.message], [503, "The server's disk is full. Nothing was saved"]);
+  assert.deepEqual((await home.owner.get(`${home.path}/payments`)).items, []);
+  assert.match((await clerk.post("/staff/ledger/payments", form)).receiptNumber, /000001$/);
 });

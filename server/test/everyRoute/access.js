@@ -1,7 +1,8 @@
 // Every route, called by every kind of caller. Who may call what is in requests/.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readable } from "#test/papers";
+import { unzipped } from "#test/papers";
+import { pdfText } from "#test/pdfText";
 import {
   callers,
   homes,
@@ -48,6 +49,13 @@ const secretsKeptFrom = (caller) =>
       MAY_READ[caller]?.test(`${home}.${kind}`) ? [] : list,
     ),
   );
+
+/** The text of an answer, be it a PDF, a ZIP of them, or text already. */
+async function readable(bytes) {
+  if (bytes.subarray(0, 4).toString() === "%PDF") return pdfText(bytes);
+  if (bytes.subarray(0, 2).toString() !== "PK") return bytes.toString();
+  return (await Promise.all(Object.values(await unzipped(bytes)).map(readable))).join(" ");
+}
 
 /** Secrets in an answer, other than those that the request itself sent. */
 async function leaksIn({ bytes }, { caller, path, body }) {

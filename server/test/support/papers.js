@@ -2,7 +2,6 @@ import { buffer } from "node:stream/consumers";
 import { promisify } from "node:util";
 import PDFDocument from "pdfkit";
 import yauzl from "yauzl";
-import { pdfText } from "./pdfText.js";
 import { samplePdf } from "./samples.js";
 
 export const uploadPdf = async (staff, ...pages) =>
@@ -98,11 +97,4 @@ export function scannedPdf() {
     .text("DEED 1204");
   doc.end();
   return buffer(doc);
-}
-
-/** The text of an answer, be it a PDF, a ZIP of them, or text already. */
-export async function readable(bytes) {
-  if (bytes.subarray(0, 4).toString() === "%PDF") return pdfText(bytes);
-  if (bytes.subarray(0, 2).toString() !== "PK") return bytes.toString();
-  return (await Promise.all(Object.values(await unzipped(bytes)).map(readable))).join(" ");
 }
