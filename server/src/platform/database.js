@@ -15,9 +15,12 @@ const CONNECTING = { connectionTimeoutMillis: 10_000, keepAlive: true };
 const TIMEOUTS = { statement_timeout: 60_000, idle_in_transaction_session_timeout: 120_000 };
 // A connection holds its prepared statements, so it outlives a quiet spell, and is renewed in time.
 const KEEPING = { idleTimeoutMillis: 300_000, maxLifetimeSeconds: 1800 };
-// Compiling a query to machine code takes longer than any of ours runs.
-// A search over years of payments sorts and joins in memory, where the default would use the disk.
-const MAIN = { Client: PreparingClient, options: "-c jit=off -c work_mem=32MB" };
+// Compiling a query to machine code (jit) takes longer than any of ours runs.
+const MAIN = {
+  Client: PreparingClient,
+  // A search over years of payments sorts in memory, and shares its scan between cores.
+  options: "-c jit=off -c work_mem=32MB -c parallel_tuple_cost=0.01",
+};
 // Every phone's read looks up a few rows by their keys, so one plan suits any values.
 const QUICK = {
   Client: PipeliningClient,

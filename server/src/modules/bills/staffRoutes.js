@@ -4,7 +4,7 @@ import { billPeriod, billRunInput, billRunScope, billTerms } from "@portal/domai
 import { BILL_STATUSES } from "@portal/domain/dues";
 import { choice, id, paise } from "@portal/domain/fields";
 import { staffWith } from "#modules/access/service";
-import { unitLabelSql } from "#modules/homes/service";
+import { searchUnitLabel, unitLabelSql } from "#modules/homes/service";
 import { outstandingSql } from "#modules/ledger/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -21,9 +21,9 @@ const statusSql = (today) => sql`case when ${outstandingSql(today)} <= 0 then 'p
 const select = (ctx) =>
   ctx.db
     .selectFrom("dues")
-    .innerJoin("bookings", "bookings.id", "dues.bookingId")
-    .innerJoin("units", "units.id", "bookings.unitId")
-    .innerJoin("projects", "projects.id", "bookings.projectId")
+    .leftJoin("bookings", "bookings.id", "dues.bookingId")
+    .leftJoin("units", "units.id", "bookings.unitId")
+    .leftJoin("projects", "projects.id", "bookings.projectId")
     .selectAll("dues")
     .select(["bookings.projectId", "projects.name as projectName", unitLabelSql.as("unitLabel")])
     .select("bookings.endedAt")
@@ -48,7 +48,7 @@ export const staffRoutes = [
     computed: ["lateFeeCharged", "payable", "outstanding"],
     present: (row, ctx) => presentBill(row, ctx.clock.today()),
     sort: ["period", "desc"],
-    search: ["unitLabel", "label"],
+    search: ["label", searchUnitLabel],
     filters: {
       projectId: id,
       bookingId: id,

@@ -84,7 +84,7 @@ const openedAt = sql`(select min(opened_at) from document_openings
   where document_id = demands.document_id)`;
 
 const overLetters = (expression) => sql`(select ${expression} from demands
-  join files on files.id = demands.file_id where run_id = demand_runs.id)`;
+  left join files on files.id = demands.file_id where run_id = demand_runs.id)`;
 
 const runRoutes = resourceRoutes({
   name: "demand-runs",

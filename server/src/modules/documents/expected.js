@@ -1,18 +1,27 @@
 import { sql } from "kysely";
 import { EXPECTED_PAPERS } from "@portal/domain/documents";
 
-const isMissing = ([paper, dates]) => sql`(
-  coalesce(${sql.join(dates.map((date) => sql.ref(`bookings.${date}`)))}) is not null
-  and not exists (select from booking_documents held
-    where held.booking_id = bookings.id and held.paper = ${sql.lit(paper)}))`;
+const PAPER_NAMES = Object.keys(EXPECTED_PAPERS);
 
-const expectations = Object.entries(EXPECTED_PAPERS);
+const isExpected = (paper) =>
+  sql`coalesce(${sql.join(EXPECTED_PAPERS[paper].map((date) => sql.ref(`bookings.${date}`)))}) is not null`;
 
-/** For a query over `bookings`: the papers that its dates call for, and that its owners lack. */
-export const missingPapersSql = sql`array_remove(array[${sql.join(
-  expectations.map((each) => sql`case when ${isMissing(each)} then ${sql.lit(each[0])} end`),
-)}], null)`;
+const papersWhere = (condition) =>
+  sql`array_remove(array[${sql.join(
+    PAPER_NAMES.map((paper) => sql`case when ${condition(paper)} then ${sql.lit(paper)} end`),
+  )}], null)`;
 
-export const lacksPaperSql = (paper) => isMissing([paper, EXPECTED_PAPERS[paper]]);
+// These are for a query over `bookings`.
+const isMissing = (paper) => sql`(${isExpected(paper)} and not exists (
+  select from booking_documents held
+  where held.booking_id = bookings.id and held.paper = ${sql.lit(paper)}))`;
 
-export const lacksPapersSql = sql`(${sql.join(expectations.map(isMissing), sql` or `)})`;
+/** The papers that its dates call for, and that its owners lack. */
+export const missingPapersSql = papersWhere(isMissing);
+
+/** Whether it lacks any, from one pass over everyone's papers. */
+export const lacksPapersSql = sql`bookings.id not in (
+  select bookings.id from bookings join (
+    select booking_id, array_agg(paper) as papers from booking_documents
+    where paper = any(${PAPER_NAMES}) group by booking_id) held on held.booking_id = bookings.id
+  where ${papersWhere(isExpected)} <@ held.papers)`;

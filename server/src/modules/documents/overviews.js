@@ -7,7 +7,7 @@ import { describedBookings } from "#modules/bookings/service";
 import { countOf, groupBy } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
-import { lacksPaperSql, lacksPapersSql, missingPapersSql } from "./expected.js";
+import { lacksPapersSql, missingPapersSql } from "./expected.js";
 import { filingStaff } from "./staffRoutes.js";
 
 const lackingPapers = (ctx) =>
@@ -75,7 +75,7 @@ export const overviewRoutes = [
       projectId: id,
       paper: {
         schema: choice(Object.keys(EXPECTED_PAPERS)),
-        where: (paper) => sql`id in (select id from bookings where ${lacksPaperSql(paper)})`,
+        where: (paper) => sql`${paper} = any(missing)`,
       },
     },
   }),

@@ -42,7 +42,7 @@ export const auditRoutes = resourceRoutes({
   select: (ctx) =>
     ctx.db
       .selectFrom("auditEntries")
-      .innerJoin("staff", "staff.id", "auditEntries.staffId")
+      .leftJoin("staff", "staff.id", "auditEntries.staffId")
       .selectAll("auditEntries")
       .select(["staff.name as staffName", recordNameSql.as("recordName")]),
   shape: z.object({
