@@ -25,7 +25,7 @@ export function listQuery({ shape, filters, sort: [field, order], computed }) {
 // Folding the case of plain letters alone is several times quicker, and serves any plain word.
 const holding = (word) => (haystack) =>
   /^[ -~]*$/.test(word)
-    ? sql`(${haystack}) collate "C" ilike ${containing(word)}`
+    ? sql`lower((${haystack}) collate "C") like ${containing(word.toLowerCase())}`
     : sql`(${haystack}) ilike ${containing(word)}`;
 
 function hasWord(search, word) {
@@ -34,7 +34,7 @@ function hasWord(search, word) {
   const holds = holding(word);
   const conditions = [
     holds(sql`concat_ws(' ', ${sql.join(columns)})`),
-    ...elsewhere.map((condition) => condition(holds)),
+    ...elsewhere.map((condition) => condition(holds, word)),
   ];
   return sql`(${sql.join(conditions, sql` or `)})`;
 }

@@ -12,7 +12,7 @@ import * as shapes from "./shapes.js";
  *   shape          the response; `present(row, ctx)` adds the fields named in `computed`
  *   sort           `[field, "asc" | "desc"]`
  *   search         columns that `q` looks in. A long list looks in other tables, with no join,
- *                  through a function: given `holds(text)`, it returns a condition
+ *                  through a function: given `holds(text)` and the word, it returns a condition
  *   filters        column → zod schema, or name → `{schema, where(value, ctx)}`
  *   input, editInput   bodies of create and edit (edit defaults to `input`)
  *   create(call), update(call, row), remove(call, row)

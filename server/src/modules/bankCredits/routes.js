@@ -4,6 +4,7 @@ import { choice, id, optional } from "@portal/domain/fields";
 import { CREDIT_STATUSES, creditAssignment, creditDismissal } from "@portal/domain/imports";
 import { staffWith } from "#modules/access/service";
 import { searchUnitLabel, unitLabelSql } from "#modules/homes/service";
+import { searchReceiptNumber } from "#modules/payments/service";
 import { rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -61,7 +62,7 @@ const records = resourceRoutes({
     "reference",
     (holds) => sql`coalesce(payment_id, likely_payment_id) in (
       select id from payments where ${searchUnitLabel(holds)})`,
-    (holds) => sql`payment_id in (select payment_id from receipts where ${holds(sql`number`)})`,
+    searchReceiptNumber("paymentId"),
   ],
   filters: { projectId: id, status: choice(CREDIT_STATUSES) },
 });

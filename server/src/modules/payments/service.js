@@ -9,6 +9,7 @@ export {
   withdrawPayment,
 } from "./claims.js";
 export { newReference, REFERENCE_PATTERN } from "./reference.js";
+export { searchReceiptNumber } from "./search.js";
 export {
   failPayment,
   linesOf,

@@ -13,6 +13,7 @@ import { countOf } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 import { confirmByStaff, rejectPayment } from "./claims.js";
+import { searchReceiptNumber } from "./search.js";
 import { paymentCore, presentPayment } from "./shapes.js";
 
 const accounts = staffWith("accounts");
@@ -94,7 +95,7 @@ export const staffRoutes = [
       "bankReference",
       "providerRef",
       searchUnitLabel,
-      (holds) => sql`id in (select payment_id from receipts where ${holds(sql`number`)})`,
+      searchReceiptNumber("id"),
     ],
     filters: {
       bookingId: id,
