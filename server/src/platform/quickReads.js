@@ -4,7 +4,7 @@
 import { Socket } from "node:net";
 import { PreparingClient } from "./preparingClient.js";
 
-const READS_PER_TRIP = 12;
+const READS_PER_TRIP = 16;
 
 /** Sends statements without waiting for the answers to earlier ones. */
 export class PipeliningClient extends PreparingClient {
@@ -51,12 +51,15 @@ async function makeTrip(pool, reads) {
 export function sharingTrips(quickPool, mainPool) {
   const waiting = [];
   function depart() {
-    while (waiting.length > 0) makeTrip(quickPool, waiting.splice(0, READS_PER_TRIP));
+    if (waiting.length > 0) makeTrip(quickPool, waiting.splice(0));
   }
   function query(text, values) {
     if (!text.startsWith("select")) return mainPool.query(text, values);
     if (waiting.length === 0) setImmediate(depart);
-    return new Promise((resolve, reject) => waiting.push({ text, values, resolve, reject }));
+    return new Promise((resolve, reject) => {
+      // A full trip leaves at once, so that the database works while more requests are read.
+      if (waiting.push({ text, values, resolve, reject }) === READS_PER_TRIP) depart();
+    });
   }
   const client = { query, release() {} };
   return { connect: async () => client };

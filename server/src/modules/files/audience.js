@@ -1,4 +1,5 @@
 import { allowIf, isOwner } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 
 export const isPurchaseFile = ({ audience }) => ["owners", "projectOwners"].includes(audience);
 
@@ -15,13 +16,16 @@ function isOpenTo(membership, file) {
 const staffReader = (role) => (file) =>
   role !== "facility" || !(isPurchaseFile(file) || file.audience === "staff");
 
-async function personReader(ctx, userId) {
-  const places = await ctx.db
+const placesOf = compiledOnce((ctx, { userId }) =>
+  ctx.db
     .selectFrom("users")
     .leftJoin("memberships", "memberships.userId", "users.id")
     .select(["guardProjectId", "disabledAt", "relation", "bookingId", "projectId", "tower"])
-    .where("users.id", "=", userId)
-    .execute();
+    .where("users.id", "=", userId),
+);
+
+async function personReader(ctx, userId) {
+  const places = await placesOf(ctx, { userId });
   const guards = ({ guardProjectId, disabledAt }, file) =>
     file.audience === "gate" && guardProjectId && !disabledAt && guardProjectId === file.projectId;
   return (file) =>
