@@ -90,7 +90,8 @@ create table receipts (
   file_id uuid not null references files,
   check_token text not null unique,
   issued_at timestamptz not null,
-  constraint receipts_number_unique unique (project_id, number),
+  -- With the payment, so that a search by number reads only the index.
+  constraint receipts_number_unique unique (project_id, number) include (payment_id),
   unique (project_id, financial_year, serial)
 );
 create index on receipts (booking_id, issued_at);
