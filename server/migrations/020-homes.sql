@@ -12,6 +12,9 @@ create table projects (
 );
 create unique index projects_name_unique on projects (lower(name));
 
+-- A-201 comes before A-1204.
+create collation by_number (provider = icu, locale = '@colNumeric=yes');
+
 create table units (
   id uuid primary key default gen_random_uuid(),
   project_id uuid not null references projects,

@@ -52,7 +52,9 @@ export function resourceRoutes(description) {
   }
 
   async function destroy(call) {
-    const row = await stored(call);
+    const record = await load(call, call.params.id);
+    call.deleted = Object.fromEntries(Object.keys(shape.shape).map((key) => [key, record[key]]));
+    const row = await rowById(call.ctx, table, record.id);
     if (remove !== true) await remove(call, row);
     else await call.ctx.db.deleteFrom(table).where("id", "=", row.id).execute();
     await afterWrite?.(call, row);

@@ -62,8 +62,8 @@ function schemaOf(route) {
  *   rawBody      true to get the body as text, for checking a signature
  *   status, options   the success status; further Fastify route options
  *
- * A staff member's write is audited in the same transaction. A phone's read gets `quickDb` as its
- * `ctx.db`, so its queries must be short.
+ * A staff member's write is audited in the same transaction, with its body or else the handler's
+ * `call.deleted`. A phone's read gets `quickDb` as its `ctx.db`, so its queries must be short.
  */
 export function addRoute(app, root, route) {
   const { method, url, summary, access, response, handler, status = 200 } = route;
@@ -80,7 +80,7 @@ export function addRoute(app, root, route) {
     const result = (await handler(call)) ?? {};
     if (isWrite && actor?.staffId) {
       const recordId = params.id ?? result.id;
-      const details = route.body && body;
+      const details = route.body ? body : call.deleted;
       await recordAudit(ctx, { staffId: actor.staffId, action: summary, recordId, details });
     }
     return result;

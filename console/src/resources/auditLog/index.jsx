@@ -24,7 +24,9 @@ const list = (
     <Col source="action" sx={{ minWidth: 260 }} />
     <Col
       label="Record"
-      render={({ recordName, details }) => recordName || (details?.name ?? details?.title)}
+      render={({ recordName, details }) =>
+        recordName || (details?.name ?? details?.title ?? details?.label)
+      }
     />
   </RecordTable>
 );

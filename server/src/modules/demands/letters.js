@@ -7,6 +7,7 @@ import { describedBookings } from "#modules/bookings/service";
 import { developerOf } from "#modules/developer/service";
 import { fileDocuments } from "#modules/documents/service";
 import { promisePdfs } from "#modules/files/service";
+import { unitLabelSql } from "#modules/homes/service";
 import { standingPayments } from "#modules/ledger/service";
 import { tdsRule } from "#modules/paymentRules/service";
 import { groupBy, insertRow, insertRows, isAmong, rowById } from "#platform/queries";
@@ -16,9 +17,7 @@ export async function draftLetters(ctx, accounts) {
   const accountsByBooking = groupBy(accounts, "bookingId");
   const bookings = await describedBookings(ctx)
     .where(isAmong("bookings.id", [...accountsByBooking.keys()]))
-    .orderBy("units.tower")
-    .orderBy(sql`length(units.number)`)
-    .orderBy("units.number")
+    .orderBy(unitLabelSql)
     .execute();
   const taxPayments = await standingPayments(ctx, "instalment")
     .select(["bookingId", "amount"])

@@ -4,6 +4,7 @@ import * as z from "zod";
 import { EXPECTED_PAPERS } from "@portal/domain/documents";
 import { choice, id } from "@portal/domain/fields";
 import { describedBookings } from "#modules/bookings/service";
+import { unitLabelSql } from "#modules/homes/service";
 import { countOf, groupBy } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -39,9 +40,7 @@ async function targets({ ctx, query: { projectId } }) {
       ),
     ])
     .where("units.projectId", "=", projectId)
-    .orderBy("units.tower")
-    .orderBy(sql`length(units.number)`)
-    .orderBy("units.number")
+    .orderBy(unitLabelSql)
     .execute();
   const held = await ctx.db
     .selectFrom("documents")

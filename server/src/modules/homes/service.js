@@ -2,8 +2,8 @@ import { sql } from "kysely";
 import { fieldProblem } from "@portal/domain/problems";
 import { insertRow } from "#platform/queries";
 
-/** `A-1204`, in a query that has `units`. */
-export const unitLabelSql = sql`units.tower || '-' || units.number`;
+/** `A-1204`, in a query that has `units`. It sorts as people count. */
+export const unitLabelSql = sql`(units.tower || '-' || units.number) collate by_number`;
 
 /** For a list's `search`, in a query that has a `bookingId`. */
 export const searchUnitLabel = (holds) => sql`booking_id in (

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { daysAfter, instantInIndia } from "@portal/domain/dates";
 import { day, id, text } from "@portal/domain/fields";
 import { admin } from "#modules/access/service";
+import { unitLabelSql } from "#modules/homes/service";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
 
@@ -10,7 +11,7 @@ const startOf = (date) => instantInIndia(date, "00:00");
 
 // The record's name, and its home if it has one. Any other record, or a deleted one, has neither.
 const recordNameSql = sql`(
-  select concat_ws(', ', named.name, units.tower || '-' || units.number, projects.name)
+  select concat_ws(', ', named.name, ${unitLabelSql}, projects.name)
   from (
     select id, name, null::uuid as booking_id from projects
     union all select id, name, null from users

@@ -8,6 +8,7 @@ import {
   TICKET_STATUSES,
 } from "@portal/domain/tickets";
 import { allowIf, anyStaff, staffWith } from "#modules/access/service";
+import { unitLabelSql } from "#modules/homes/service";
 import { countOf, isAmong, rowById } from "#platform/queries";
 import { resourceRoutes } from "#platform/resource";
 import * as shapes from "#platform/shapes";
@@ -44,7 +45,7 @@ const inboxOf = (ctx, actor) =>
     .select(["projects.name as projectName", "bookings.endedAt as bookingEndedAt"])
     .select(["users.name as customerName", "users.phone as customerPhone"])
     .select(currentStatus(ctx).as("status"))
-    .select(sql`units.tower || '-' || units.number`.as("unitLabel"))
+    .select(unitLabelSql.as("unitLabel"))
     .where(isAmong("desk", desksOf(actor)));
 
 const acting = (change) => ({
