@@ -66,7 +66,7 @@ export const sharedDocumentInput = paperInput
   })
   .refine(...titled);
 
-export const batchItemInput = paperInput
+const batchItemInput = paperInput
   .extend({ bookingId: id, replacesId: optional(id) })
   .refine(...titled);
 

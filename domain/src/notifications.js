@@ -14,8 +14,6 @@ export const OPTIONAL_CATEGORIES = [
   "rewards",
 ];
 
-export const NOTIFICATION_CATEGORIES = ["alerts", ...OPTIONAL_CATEGORIES];
-
 export const wantsPush = (notifyPrefs, category) =>
   category === "alerts" || notifyPrefs[category] !== false;
 

@@ -7,13 +7,13 @@ import { percentLabel, rupees, sumOf, WHOLE, withGst } from "./money.js";
 import { fieldProblem } from "./problems.js";
 
 export const PAYMENT_STEPS = ["agreement", "possession"];
-export const PARTS_PER_PLAN = 60;
+const PARTS_PER_PLAN = 60;
 
 /** The law allows a tenth of the price to be taken before the agreement is registered. */
-export const ADVANCE_LIMIT = WHOLE / 10;
+const ADVANCE_LIMIT = WHOLE / 10;
 
 /** What a part can be tied to, and the field that then says when. */
-export const PART_TIES = {
+const PART_TIES = {
   booking: "days",
   date: "date",
   milestone: "milestone",

@@ -4,7 +4,7 @@ import { daysAfter, daysBetween, instantInIndia } from "./dates.js";
 import { day, fileUrl, id, optional, text, wholeNumber } from "./fields.js";
 import { rupees } from "./money.js";
 
-export const SLOT_DAYS_AT_ONCE = 60;
+const SLOT_DAYS_AT_ONCE = 60;
 
 /** With no tower, the whole project. */
 export const towerChoice = z.object({ tower: optional(text(30)) });

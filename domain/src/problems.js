@@ -46,7 +46,7 @@ export const fieldProblem = (field, message, code = "invalid") =>
   new Problem(code, message, { [field]: message });
 
 /** The first message for each field, from zod's issues. */
-export const messagesByField = (issues) =>
+const messagesByField = (issues) =>
   Object.fromEntries([...issues].reverse().map((issue) => [issue.path.join("."), issue.message]));
 
 export function parseOrRefuse(schema, value) {

@@ -8,7 +8,7 @@ export const ACTIVE_STATUSES = ["open", "inProgress", "reopened"];
 export const TICKET_LIMITS = { subject: 80, description: 1000, message: 1000, photos: 5 };
 export const REOPEN_DAYS = 7;
 
-export const TICKET_CATEGORIES = {
+const TICKET_CATEGORIES = {
   paymentQuery: ["notCredited", "amount", "dueDate", "receipt", "tax", "loan", "other"],
   complaint: ["plumbing", "electrical", "lift", "security", "cleaning", "billing", "snag", "other"],
   facility: ["booking", "moving", "accessCard", "parking", "other"],

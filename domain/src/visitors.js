@@ -37,7 +37,7 @@ export function unitsMatching(units, typed) {
     .sort((a, b) => isExact(b) - isExact(a));
 }
 
-export const visitorDetails = z.object({ name: personName, phone, purpose: text(80) });
+const visitorDetails = z.object({ name: personName, phone, purpose: text(80) });
 
 export const gateEntryInput = visitorDetails.extend({ unitId: id, photoUrl: optional(fileUrl) });
 

@@ -31,7 +31,7 @@ const words = new ToWords();
 const exact = (paise) => rupees(paise, { exact: true });
 
 /** Rupees and paise are spelt apart, so that no floating point touches the figure. */
-export function amountInWords(amount) {
+function amountInWords(amount) {
   const paise = amount % 100;
   const whole = `Rupees ${words.convert((amount - paise) / 100)}`;
   return `${whole}${paise > 0 ? ` and ${words.convert(paise)} Paise` : ""} Only`;

@@ -22,7 +22,7 @@ const UNKNOWN_NUMBERS = { limit: 50, per: DAY };
 
 const hashOf = (ctx, phone, code) => ctx.tokens.keyedHash(`${phone} ${code}`);
 
-export const userWithPhone = (ctx, phone) =>
+const userWithPhone = (ctx, phone) =>
   ctx.db
     .selectFrom("users")
     .select(["id", "name"])

@@ -10,7 +10,7 @@ import { marked } from "./markup.js";
 import { furnishOffice } from "./office.js";
 import { furnishProject } from "./project.js";
 
-export const ESTATE_TIME = "2027-01-06T05:00:00Z";
+const ESTATE_TIME = "2027-01-06T05:00:00Z";
 
 const STAFF = ["admin", "accounts", "projects", "facility"];
 
