@@ -20,11 +20,6 @@ const test = base.extend({
 const heading = (page, name) => page.getByRole("heading", { name }).filter({ visible: true });
 const handoffOf = (page) => page.frameLocator('iframe[title="Ways to pay"]');
 
-async function demoPerson(portal, number) {
-  const users = portal.ctx.db.selectFrom("users").selectAll();
-  return portal.as(await users.where("phone", "=", `+91${number}`).executeTakeFirstOrThrow());
-}
-
 async function seriousFindings(page) {
   const axe = new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode();
   return (await axe.analyze()).violations
@@ -103,7 +98,7 @@ test("another home opens at its own Home, not at the screen that was open", asyn
   portal,
   phoneOf,
 }) => {
-  const phone = await phoneOf(await demoPerson(portal, 9000000003), "bills");
+  const phone = await phoneOf(await portal.demoPerson(9000000003), "bills");
   await tap(phone, /Switch home/);
   await tap(phone, /^B-903/, "radio");
   await expect(heading(phone, /^Hello/)).toBeVisible();
@@ -128,7 +123,7 @@ test("a row that arrives live takes its place in the reading order", async ({
 for (const [who, { number, stops }] of Object.entries(WALKS)) {
   test(`no serious axe finding on the screens of ${who}`, async ({ portal, phoneOf }) => {
     test.slow();
-    const phone = await phoneOf(number && (await demoPerson(portal, number)));
+    const phone = await phoneOf(number && (await portal.demoPerson(number)));
     for (const { steps, shows } of stops) {
       for (const step of steps) await step(phone, portal);
       await expect(shows(phone).first()).toBeVisible();

@@ -35,13 +35,8 @@ const save = (image, name) => image.png({ palette: true }).toFile(`docs/screensh
 const sideBySide = (pictures) =>
   sharp(pictures, { join: { across: pictures.length, shim: GAP, background: "#E5E7EB" } });
 
-const buyer = await portal.ctx.db
-  .selectFrom("users")
-  .selectAll()
-  .where("phone", "=", "+919000000001")
-  .executeTakeFirstOrThrow();
 const phone = await browser.newPage({ ...PHONE, deviceScaleFactor: SCALE });
-await openApp(phone, portal, portal.as(buyer));
+await openApp(phone, portal, await portal.demoPerson(9000000001));
 const pictures = [await pictureOf(phone)];
 for (const tab of ["Progress", "Payments"]) {
   await openTab(phone, tab);

@@ -24,7 +24,6 @@ const Photo = ({ fileUrl, label, isFullSize, isEager, style, ...rest }) => {
   const frame = [{ backgroundColor: colours.fill }, style];
   return (
     <OnceSeen label={label} style={frame} isEager={isEager}>
-      {" "}
       <Image
         source={source}
         recyclingKey={path}

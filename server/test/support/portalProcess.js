@@ -5,9 +5,10 @@ import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
 import { startPortal } from "./startPortal.js";
 
-const portal = await startPortal({ isWorking: true });
+const portal = await startPortal({ isSeeded: true, isWorking: true });
+const make = { ...portal.make, demoTokens: async (n) => (await portal.demoPerson(n)).tokens() };
 const maker = createServer(async (request, response) => {
-  response.end(JSON.stringify(await portal.make[request.url.slice(1)](...(await json(request)))));
+  response.end(JSON.stringify(await make[request.url.slice(1)](...(await json(request)))));
 });
 await once(maker.listen(0, "127.0.0.1"), "listening");
 

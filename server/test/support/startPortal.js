@@ -72,6 +72,12 @@ export async function startPortal({ isSeeded, isWorking, config: overrides } = {
       return { ...user, ...createClient(url, headers), tokens };
     },
 
+    /** The same, for one of the demo's ten-digit numbers. */
+    async demoPerson(number) {
+      const users = ctx.db.selectFrom("users").selectAll();
+      return portal.as(await users.where("phone", "=", `+91${number}`).executeTakeFirstOrThrow());
+    },
+
     /** Runs every sweep, and then every queued job. */
     async work() {
       await opened.sweeps.runAll();

@@ -1,4 +1,5 @@
 import { instantLabel } from "@portal/domain/dates";
+import { memo } from "react";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import NewMarker from "./NewMarker";
@@ -18,4 +19,5 @@ const UpdateItem = ({ update: { caption, photoUrls, postedAt }, isNew }) => (
   </View>
 );
 
-export default UpdateItem;
+// A list draws all its rows again whenever it loads a page.
+export default memo(UpdateItem);
