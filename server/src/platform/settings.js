@@ -1,4 +1,5 @@
 // Values that live in the database, as JSON under a key.
+import { sql } from "kysely";
 import { compiledOnce } from "./compiledOnce.js";
 
 const settingRows = compiledOnce((ctx, { key }) =>
@@ -6,6 +7,9 @@ const settingRows = compiledOnce((ctx, { key }) =>
 );
 
 export const readSetting = async (ctx, key) => (await settingRows(ctx, { key }))[0]?.value;
+
+/** The same as a column, for a busy read that cannot spare a query of its own. */
+export const settingSql = (key) => sql`(select value from settings where key = ${key})`;
 
 const insert = (ctx, key, value) =>
   ctx.db.insertInto("settings").values({ key, value: JSON.stringify(value) });

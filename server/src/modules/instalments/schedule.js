@@ -5,7 +5,7 @@ import { gstSplit } from "@portal/domain/money";
 import { tdsSplit, tdsStillOwed } from "@portal/domain/tds";
 import { expectedPossessionSql } from "#modules/bookings/service";
 import { creditOf, creditSql } from "#modules/ledger/service";
-import { tdsRule } from "#modules/paymentRules/service";
+import { savedRulesSql, tdsRuleFrom } from "#modules/paymentRules/service";
 import { compiledOnce } from "#platform/compiledOnce";
 import { extended } from "#platform/queries";
 import { presentInstalment } from "./service.js";
@@ -39,20 +39,17 @@ function tdsOf(instalment, booking, rule) {
   return { rate: rule.rate, amount: tds, credited, inReview, ...owed };
 }
 
-const instalmentRows = compiledOnce((ctx, { bookingId }, hasTds) =>
+const instalmentRows = compiledOnce((ctx, { bookingId }) =>
   ctx.db
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
     .leftJoin(attempts(bookingId).as("attempts"), "attempts.targetId", "dues.id")
+    .leftJoin(tdsCredits(bookingId).as("credits"), "credits.dueId", "dues.id")
+    .leftJoin(tdsReviews(bookingId).as("reviews"), "reviews.instalmentId", "dues.id")
     .select(["dues.id", "label", "amount", "paidAmount", "dueDate", "milestoneId", "step"])
     .select([expectedDate.as("expectedDate"), creditSql(bookingId, "instalment").as("credit")])
-    .select(["pendingPaymentId", "rejectedPaymentId"])
-    .$if(hasTds, (query) =>
-      query
-        .leftJoin(tdsCredits(bookingId).as("credits"), "credits.dueId", "dues.id")
-        .leftJoin(tdsReviews(bookingId).as("reviews"), "reviews.instalmentId", "dues.id")
-        .select(["tdsCredited", "tdsInReview"]),
-    )
+    .select(["pendingPaymentId", "rejectedPaymentId", "tdsCredited", "tdsInReview"])
+    .select(savedRulesSql.as("savedRules"))
     .where("dues.bookingId", "=", bookingId)
     .where("kind", "=", "instalment")
     .orderBy("dueDate")
@@ -62,8 +59,8 @@ const instalmentRows = compiledOnce((ctx, { bookingId }, hasTds) =>
 /** Dated instalments in date order, then the rest in the plan's order, with their totals. */
 export async function ownersSchedule(ctx, booking) {
   const { bookingId, unitId, gstRate } = booking;
-  const [today, rule] = [ctx.clock.today(), await tdsRule(ctx)];
-  const rows = await instalmentRows(ctx, booking, booking.price >= rule.threshold);
+  const rows = await instalmentRows(ctx, booking);
+  const [today, rule] = [ctx.clock.today(), tdsRuleFrom(rows[0]?.savedRules)];
   const items = rows.map((row) => {
     const instalment = presentInstalment(row, today);
     const { gst } = gstSplit(row.amount, gstRate);
