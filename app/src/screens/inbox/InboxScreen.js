@@ -1,6 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
+import IconButton from "../../components/IconButton";
 import RecordList from "../../components/RecordList";
 import Screen from "../../components/Screen";
 import usePagedList from "../../hooks/usePagedList";
@@ -14,7 +15,12 @@ const InboxScreen = () => {
   const query = usePagedList("/notifications");
   const readAll = useWrite(() => http.post("/notifications/read"));
   const action = query.data?.unreadCount > 0 && (
-    <Button look="link" label={t("inbox.readAll")} onPress={readAll.run} {...readAll.button} />
+    <IconButton
+      icon={CheckCheck}
+      label={t("inbox.readAll")}
+      onPress={readAll.run}
+      isDisabled={readAll.button.isDisabled}
+    />
   );
 
   return (
