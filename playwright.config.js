@@ -8,5 +8,9 @@ export default defineConfig({
   workers: 2,
   forbidOnly: true,
   reporter: "list",
-  use: { actionTimeout: 20_000, launchOptions: { executablePath: findChromium() } },
+  // Without a graphics card, imitating one costs more than drawing plainly.
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+  },
 });

@@ -1,7 +1,8 @@
 import { createBooks } from "#test/books";
 import { LAKH } from "#test/maker";
 import { startPortal } from "#test/startPortal";
-import { menuPages, seriousFindings, watch } from "./support/console.js";
+import { seriousFindings } from "./support/axe.js";
+import { menuPages, watch } from "./support/console.js";
 import { fillForm, LAPTOP, openConsole, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 

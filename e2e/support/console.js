@@ -1,4 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { tap } from "./faces.js";
 
@@ -44,19 +43,4 @@ export function watch(page) {
   const settled = () =>
     expect.poll(async () => (await isBusy()) || waiting.size > 0, { intervals: [30] }).toBe(false);
   return { faults, settled };
-}
-
-/** axe's serious and critical findings within `selector`, one line each. */
-export async function seriousFindings(page, selector) {
-  // For speed, axe is sent to a page once, and a table's first rows stand for the rest.
-  const hasAxe = await page.evaluate(() => "axe" in window);
-  const { violations } = await new AxeBuilder({ page, axeSource: hasAxe ? ";" : undefined })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .include(selector)
-    .exclude("tbody tr:nth-child(n + 6)")
-    .analyze();
-  return violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }

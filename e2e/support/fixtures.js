@@ -5,15 +5,16 @@ import { LAPTOP, openApp, openConsole, PHONE } from "./faces.js";
 export { expect };
 
 export const test = base.extend({
+  isSeeded: [false, { option: true, scope: "worker" }],
+
   // One real server for each worker. Tests make their own projects, so they share no records.
   workerPortal: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const portal = await startPortal({ isWorking: true });
+    async ({ isSeeded }, provide) => {
+      const portal = await startPortal({ isSeeded, isWorking: true });
       await provide(portal);
       await portal.close();
     },
-    { scope: "worker", timeout: 120_000 },
+    { scope: "worker", timeout: 300_000 },
   ],
 
   async portal({ workerPortal }, provide) {

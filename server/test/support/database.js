@@ -11,7 +11,7 @@ import { migrate } from "#platform/migrate";
 const SERVER_URL = process.env.TEST_DATABASE_URL;
 const MIGRATIONS = new URL("../../migrations/", import.meta.url);
 
-/** Options for a test of a race, which the embedded database's one connection cannot show. */
+/** Options for a test that the embedded database cannot run, such as a race, or runs too slowly. */
 export const onPostgresOnly = { skip: !SERVER_URL && "needs PostgreSQL" };
 
 async function onServer(serverUrl, statement) {

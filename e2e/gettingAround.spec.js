@@ -1,31 +1,13 @@
-import AxeBuilder from "@axe-core/playwright";
-import { startPortal } from "#test/startPortal";
 import { WALKS } from "./support/appScreens.js";
+import { seriousFindings } from "./support/axe.js";
 import { untilSaved } from "./support/device.js";
 import { openTab, shown, signInByCode, tap } from "./support/faces.js";
-import { expect, test as base } from "./support/fixtures.js";
+import { expect, test } from "./support/fixtures.js";
 
-const test = base.extend({
-  workerPortal: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const portal = await startPortal({ isSeeded: true, isWorking: true });
-      await provide(portal);
-      await portal.close();
-    },
-    { scope: "worker", timeout: 300_000 },
-  ],
-});
+test.use({ isSeeded: true });
 
 const heading = (page, name) => page.getByRole("heading", { name }).filter({ visible: true });
 const handoffOf = (page) => page.frameLocator('iframe[title="Ways to pay"]');
-
-async function seriousFindings(page) {
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode();
-  return (await axe.analyze()).violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-}
 
 test("paying is two taps from Home, and afterwards the address is Home's again", async ({
   portal,
