@@ -18,11 +18,7 @@ const GAP = 24;
 const SCALE = 1.5;
 
 const portal = await startPortal({ isSeeded: true, isWorking: true });
-const browser = await chromium.launch({
-  executablePath: findChromium(),
-  // Date fields follow the browser's language.
-  env: { ...process.env, LANGUAGE: "en_GB" },
-});
+const browser = await chromium.launch({ executablePath: findChromium() });
 
 async function pictureOf(page) {
   // Photos have no moment of being ready that a page could report.
