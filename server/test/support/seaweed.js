@@ -7,9 +7,11 @@ import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 import { Client } from "minio";
-import { freePort } from "../../../scripts/postgres.js";
+import { freePort } from "../../../scripts/freePort.js";
 
 const [accessKey, secretKey, bucket] = ["made-up-key", "made-up-secret", "portal-files"];
+// For this long a new master may take a write or hold it, so no single write shows it to be ready.
+const WARMING_UP = 15_000;
 
 /** The `SEAWEEDFS` setting, or `weed` on the PATH. */
 export const seaweedPath =
@@ -58,8 +60,8 @@ export async function startSeaweed() {
     if (triesLeft === 0) await stop().then(() => Promise.reject(failure));
     await pause(250);
   }
-  // A new cluster takes one file at once, and holds the next until its volumes are up (15 s).
-  for (const key of ["first", "second"]) await client.putObject(bucket, key, "warming up");
+  await pause(WARMING_UP);
+  await client.putObject(bucket, "first", "This makes the volumes");
   const settings = {
     S3_URL: `http://127.0.0.1:${port}`,
     S3_BUCKET: bucket,
