@@ -7,7 +7,15 @@ import { POLL_INTERVAL, REQUEST_TIMEOUT, SERVER_URL } from "../constants/setting
 
 const HEALTH_URL = `${SERVER_URL}/health`;
 
-export const reportReachable = (isReachable) => onlineManager.setOnline(isReachable);
+let hasNetwork = true;
+
+/** An answer may be read just after the network has gone, and must not undo that news. */
+export const reportReachable = (isReachable) => onlineManager.setOnline(isReachable && hasNetwork);
+
+function reportNetwork(isConnected) {
+  hasNetwork = isConnected;
+  reportReachable(isConnected);
+}
 
 export function watchConnectivity() {
   // Left alone, NetInfo would poll a third party to test the connection.
@@ -17,7 +25,7 @@ export function watchConnectivity() {
     reachabilityShouldRun: () => false,
   });
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) =>
-    reportReachable(isConnected !== false),
+    reportNetwork(isConnected !== false),
   );
   const appState = AppState.addEventListener("change", (state) =>
     focusManager.setFocused(state === "active"),
@@ -25,7 +33,7 @@ export function watchConnectivity() {
   const probe = setInterval(() => {
     if (onlineManager.isOnline() || !focusManager.isFocused()) return;
     axios.get(HEALTH_URL, { timeout: REQUEST_TIMEOUT }).then(
-      () => reportReachable(true),
+      () => reportNetwork(true),
       () => reportReachable(false),
     );
   }, POLL_INTERVAL);
