@@ -1,8 +1,10 @@
-import { dayLabel } from "@portal/domain/dates";
+import { dayLabel, MINUTE } from "@portal/domain/dates";
 import { samplePhoto } from "#test/samples";
 import { siteOf } from "#test/site";
+import { untilSaved } from "./support/device.js";
 import { fillForm, openTab, shown, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
+import { expectDrawn } from "./support/photos.js";
 
 /** The last move goes nowhere, so the drag ends with no speed, as a careful one does. */
 async function drag(page, from, to) {
@@ -109,14 +111,45 @@ test("a feed of 500 photos fetches only thumbnails in view, and pages as it scro
   const fetched = new Set();
   phone.on("request", (request) => request.url().includes("/files/") && fetched.add(request.url()));
   await phone.goto(`${portal.url}/app/progress/${milestone.id}`);
-  await phone.getByRole("button", { name: /Day 19/ }).hover();
+  await expectDrawn(phone, /Day 19/);
+  await phone.mouse.move(195, 400);
   await expect.poll(() => [...fetched].sort()).toEqual(covers.slice(-2).sort());
   await expect(async () => {
     await phone.mouse.wheel(0, 2500);
     await expect(shown(phone, "Day 0")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  await expect.poll(() => fetched.has(covers[0])).toBe(true);
+  await expectDrawn(phone, /Day 0/);
   expect([...fetched].filter((url) => !covers.includes(url))).toEqual([]);
+});
+
+test("a photo that failed is drawn once the token is renewed, or the connection is back", async ({
+  portal,
+  phoneOf,
+}) => {
+  const site = siteOf(portal);
+  const { project, owner, path } = await portal.make.home();
+  await site.update(await site.milestone(project));
+  const phone = await phoneOf(owner);
+  await untilSaved(phone, `${path}/home`);
+  const photo = phone.getByRole("img", { name: "Construction" });
+  const expectFailed = () => expect(photo.locator("svg")).toBeVisible();
+
+  // Routing turns the browser's cache off. The held renewal lets the photo meet the old token.
+  const renewal = new Promise((resolve) => phone.route("**/auth/refresh", resolve, { times: 1 }));
+  portal.clock.advance(20 * MINUTE);
+  await phone.reload();
+  await expectFailed();
+  await (await renewal).continue();
+  await expectDrawn(phone, "Construction");
+
+  await phone.route("**/files/*", (route) => route.abort());
+  await phone.reload();
+  await expectFailed();
+  await phone.context().setOffline(true);
+  await expect(shown(phone, /offline/i).first()).toBeVisible();
+  await phone.unroute("**/files/*");
+  await phone.context().setOffline(false);
+  await expectDrawn(phone, "Construction");
 });
 
 test("staff move a date, post photos, finish the work and demand it, and see the letter opened", async ({

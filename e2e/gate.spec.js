@@ -3,6 +3,7 @@ import { createBooks } from "#test/books";
 import { samplePhoto } from "#test/samples";
 import { fillForm, openTab, shown, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
+import { expectDrawn } from "./support/photos.js";
 
 const GUEST = { name: "Mohan Das", phone: "9000000201", purpose: "Plumber" };
 const CAR = { plate: "MH01AB1234", type: "car", make: "Baleno", colour: "White" };
@@ -57,7 +58,7 @@ test("acceptance check 5: the resident is told of a visitor, and the guard sees 
   await tap(guard, "Ask the resident");
 
   await expect(resident.getByRole("alert")).toContainText("Mohan Das is at the gate");
-  await expect(gateCall(resident).getByRole("img", { name: "Photo of Mohan Das" })).toBeVisible();
+  await expectDrawn(gateCall(resident), "Photo of Mohan Das");
   await expect(entryOf(guard, GUEST.name)).toContainText("Waiting");
   await button(gateCall(resident), "Approve").click();
   await Promise.all([

@@ -1,4 +1,6 @@
+import { View } from "react-native";
+
 // A phone's lists draw only the rows around the screen.
-const OnceSeen = ({ children }) => children;
+const OnceSeen = ({ isEager, ...rest }) => <View {...rest} />;
 
 export default OnceSeen;

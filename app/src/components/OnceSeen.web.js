@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
-/** Holds a photo's place, with its `label` and `style`, until it comes into view. */
-const OnceSeen = ({ label, style, isEager, children }) => {
+/** A view that stays empty until it first comes into sight, unless `isEager`. */
+const OnceSeen = ({ isEager, children, ...rest }) => {
   const place = useRef(null);
   const [isSeen, setIsSeen] = useState(false);
   const isWaiting = !isSeen && !isEager;
@@ -16,8 +16,11 @@ const OnceSeen = ({ label, style, isEager, children }) => {
     return () => observer.disconnect();
   }, [isWaiting]);
 
-  if (!isWaiting) return children;
-  return <View ref={place} role={label ? "img" : undefined} aria-label={label} style={style} />;
+  return (
+    <View ref={place} {...rest}>
+      {!isWaiting && children}
+    </View>
+  );
 };
 
 export default OnceSeen;

@@ -16,9 +16,10 @@ export function siteOf(portal) {
     });
 
   /** Twenty updates of 25 photos each, captioned "Day 19" at the top down to "Day 0". */
-  async function longFeed({ id: milestoneId }) {
+  async function longFeed({ id: milestoneId, projectId }) {
     const { id, ...file } = await rowById(portal.ctx, "files", (await photo()).slice(-36));
-    const copies = await insertRows(portal.ctx, "files", Array(500).fill(file));
+    const shared = { ...file, audience: "project", projectId };
+    const copies = await insertRows(portal.ctx, "files", Array(500).fill(shared));
     const updates = Array.from({ length: 20 }, (_, at) => ({
       milestoneId,
       caption: `Day ${at}`,

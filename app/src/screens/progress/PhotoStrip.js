@@ -21,7 +21,7 @@ const PhotoStrip = ({ milestone: { latestPhotoUrls, photoCount } }) => {
           style={{ aspectRatio: 1, borderRadius: radii.field }}
         >
           {Boolean(latestPhotoUrls[place]) && (
-            <Photo fileUrl={latestPhotoUrls[place]} label="" style={FILL_PARENT} />
+            <Photo fileUrl={latestPhotoUrls[place]} style={FILL_PARENT} />
           )}
           {place === PLACES.at(-1) && hidden > 0 && (
             <View className="flex-1 items-center justify-center bg-ink/60">

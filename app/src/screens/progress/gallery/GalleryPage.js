@@ -6,7 +6,12 @@ import AppText from "../../../components/AppText";
 import Photo from "../../../components/Photo";
 import { FILL_PARENT } from "../../../constants/layout";
 
-const LAYER = { ...FILL_PARENT, backgroundColor: "transparent" };
+const LAYER = {
+  isEager: true,
+  contentFit: "contain",
+  fallback: null,
+  style: { ...FILL_PARENT, backgroundColor: "transparent" },
+};
 
 /** The thumbnail shows at once. The full photo is fetched only for the page in view. */
 const GalleryPage = ({ fileUrl, number, isCurrent, frame, stage }) => {
@@ -30,24 +35,13 @@ const GalleryPage = ({ fileUrl, number, isCurrent, frame, stage }) => {
 
   return (
     <Animated.View style={[{ position: "absolute", top: 0 }, frame, zoomed]}>
-      <View aria-hidden style={FILL_PARENT}>
-        <Photo
-          isEager
-          fileUrl={fileUrl}
-          label=""
-          contentFit="contain"
-          style={LAYER}
-          onLoad={measure}
-        />
-      </View>
+      <Photo {...LAYER} fileUrl={fileUrl} onLoad={measure} />
       {isCurrent && (
         <Photo
-          isEager
+          {...LAYER}
           isFullSize
           fileUrl={fileUrl}
           label={t("common.photos.numbered", { number })}
-          contentFit="contain"
-          style={LAYER}
           onLoad={measure}
           onError={() => setHasFailed(true)}
         />
