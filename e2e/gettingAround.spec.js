@@ -1,7 +1,7 @@
 import { WALKS } from "./support/appScreens.js";
 import { seriousFindings } from "./support/axe.js";
 import { untilSaved } from "./support/device.js";
-import { openTab, shown, signInByCode, tap } from "./support/faces.js";
+import { openApp, openTab, shown, signInByCode, tap } from "./support/faces.js";
 import { expect, test } from "./support/fixtures.js";
 
 test.use({ isSeeded: true });
@@ -100,6 +100,25 @@ test("a row that arrives live takes its place in the reading order", async ({
   await expect(rows).toHaveText([/^Stage one/, /^Stage two/]);
   await make.received(home, { targetId: id, amount: 1_00_000_00 });
   await expect(rows).toHaveText([/^Stage two/, /^Stage one/]);
+});
+
+test("a payment that arrives during a screen's first read still shows", async ({
+  portal,
+  phoneOf,
+}) => {
+  const home = await portal.make.home();
+  const { id } = await portal.make.instalment(home);
+  const phone = await phoneOf(null);
+  const firstRead = new Promise((resolve) => phone.route("**/instalments", resolve, { times: 1 }));
+  await openApp(phone, portal, home.owner, "payments");
+  const held = await firstRead;
+  const response = await held.fetch();
+
+  await portal.make.received(home, { targetId: id, amount: 12_345_00 });
+  // Long enough for the live event to come first.
+  await phone.waitForTimeout(500);
+  await held.fulfill({ response });
+  await expect(phone.getByRole("button", { name: /^Plinth/ })).toContainText("Part");
 });
 
 for (const [who, { number, stops }] of Object.entries(WALKS)) {

@@ -31,11 +31,24 @@ export const serverCache = new QueryClient({
   },
 });
 
+const canChange = ({ meta }) => !meta?.isTransient && !meta?.isConstant;
+
+// The library restarts only a read that is on screen and has data. Any other that is under way
+// would land as fresh, with what was true before the change.
+function repeatUnheard(query) {
+  if (query.isActive() && query.state.data !== undefined) return;
+  query.promise?.then(
+    () => serverCache.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+    () => {},
+  );
+}
+
 /**
  * Marks everything stale. Only what is on screen is fetched at once. Left alone are queries whose
  * `meta` says `isConstant`, or `isTransient` (signed links, which are also never stored).
  */
-export const refreshEverything = () =>
-  serverCache.invalidateQueries({
-    predicate: (query) => !query.meta?.isTransient && !query.meta?.isConstant,
-  });
+export function refreshEverything() {
+  const underWay = { predicate: canChange, fetchStatus: "fetching" };
+  serverCache.getQueryCache().findAll(underWay).forEach(repeatUnheard);
+  return serverCache.invalidateQueries({ predicate: canChange });
+}
