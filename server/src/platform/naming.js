@@ -9,7 +9,12 @@ function remembering(convert) {
 
 export const snakeCase = remembering((name) => name.replace(/\B[A-Z]/g, "_$&").toLowerCase());
 
-const camelCase = remembering((name) => name.replace(/_(.)/g, (_, first) => first.toUpperCase()));
+export const camelCase = remembering((name) =>
+  name.replace(/_(.)/g, (_, first) => first.toUpperCase()),
+);
+
+/** An object that gains many keys one by one becomes a slow dictionary. A copy of this does not. */
+export const blankRow = (names) => Object.fromEntries(names.map((name) => [name, null]));
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   sanitizeIdentifier(name) {
@@ -28,9 +33,9 @@ export const camelCaseRows = {
   transformQuery: ({ node }) => node,
   transformResult({ result }) {
     const columns = Object.keys(result.rows[0] ?? {});
+    if (!columns.some((column) => column.includes("_"))) return result;
     const names = columns.map(camelCase);
-    // An object that gains many keys one by one becomes a slow dictionary. A copy does not.
-    const blank = Object.fromEntries(names.map((name) => [name, null]));
+    const blank = blankRow(names);
     const rows = result.rows.map((row) => {
       const renamed = { ...blank };
       for (let at = 0; at < names.length; at += 1) renamed[names[at]] = row[columns[at]];

@@ -17,20 +17,18 @@ const isRoutine = (text, values) =>
 export class PreparingClient extends pg.Client {
   #names = new Map();
 
-  #nameOf(text) {
+  /** The name to prepare a statement under, if it is worth preparing. */
+  nameFor({ text, values }) {
+    if (!isRoutine(text, values)) return undefined;
     if (!this.#names.has(text) && this.#names.size < STATEMENTS_PER_CONNECTION) {
       this.#names.set(text, `s${this.#names.size}`);
     }
     return this.#names.get(text);
   }
 
-  /** Outside transactions run the console's lists and reports, whose best plans vary with values. */
-  get isPreparing() {
-    return this.getTransactionStatus() === "T";
-  }
-
   query(text, values, callback) {
-    const name = this.isPreparing && isRoutine(text, values) && this.#nameOf(text);
+    // Outside transactions run the console's lists and reports, whose best plans vary with values.
+    const name = this.getTransactionStatus() === "T" && this.nameFor({ text, values });
     return super.query(name ? { name, text } : text, values, callback);
   }
 }

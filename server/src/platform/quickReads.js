@@ -2,13 +2,50 @@
 // So the reads that arise together travel together, on a few connections of their own, where no
 // import or report can hold them up.
 import { Socket } from "node:net";
+import pg from "pg";
+import { blankRow, camelCase } from "./naming.js";
 import { PreparingClient } from "./preparingClient.js";
 
 const READS_PER_TRIP = 16;
 
+function rowReader(fields) {
+  const names = fields.map(({ name }) => camelCase(name));
+  const parsers = fields.map(({ dataTypeID }) => pg.types.getTypeParser(dataTypeID));
+  const blank = blankRow(names);
+  return (cells) => {
+    const row = { ...blank };
+    for (let at = 0; at < cells.length; at += 1) {
+      if (cells[at] !== null) row[names[at]] = parsers[at](cells[at]);
+    }
+    return row;
+  };
+}
+
+/** The driver works out a statement's columns at every run. This keeps them in `readers`. */
+class Read extends pg.Query {
+  found = [];
+
+  constructor({ text, values }, name, readers) {
+    super(text, values);
+    this.name = name;
+    this.readers = readers;
+  }
+
+  handleRowDescription({ fields }) {
+    this.readRow = this.readers.get(this.name) ?? rowReader(fields);
+    if (this.name) this.readers.set(this.name, this.readRow);
+  }
+
+  handleDataRow({ fields }) {
+    this.found.push(this.readRow(fields));
+  }
+}
+
 /** Sends statements without waiting for the answers to earlier ones. */
 export class PipeliningClient extends PreparingClient {
   #socket;
+  // A prepared statement's columns cannot change while its connection lasts.
+  #readers = new Map();
 
   constructor(config) {
     const socket = new Socket();
@@ -16,14 +53,17 @@ export class PipeliningClient extends PreparingClient {
     this.#socket = socket;
   }
 
-  get isPreparing() {
-    return true;
+  #send(statement) {
+    const read = new Read(statement, this.nameFor(statement), this.#readers);
+    return new Promise((resolve, reject) => {
+      this.query(read, (error) => (error ? reject(error) : resolve({ rows: read.found })));
+    });
   }
 
   /** Each statement has its own outcome, and one that fails harms no other. */
   sendTogether(statements) {
     this.#socket.cork();
-    const answers = statements.map(({ text, values }) => this.query(text, values));
+    const answers = statements.map((statement) => this.#send(statement));
     this.#socket.uncork();
     return answers;
   }
