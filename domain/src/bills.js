@@ -33,5 +33,9 @@ export const billRunInput = billRunScope
 /** What a resident should pay next, from their bills with the latest month first. */
 export function duesOf({ items, summary }) {
   const unpaid = items.filter((bill) => bill.outstanding > 0);
-  return { oldest: unpaid.at(-1) ?? null, unpaidCount: unpaid.length, summary };
+  return {
+    oldest: unpaid.at(-1) ?? null,
+    unpaidCount: unpaid.length,
+    outstanding: summary.outstanding,
+  };
 }

@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { DAY, MINUTE } from "@portal/domain/dates";
 import { createBooking } from "#modules/bookings/service";
-import { openSnagCount } from "#modules/tickets/service";
 import { updateRow } from "#platform/queries";
 import { portalForTests } from "#test/portal";
 import { samplePdf, samplePhoto } from "#test/samples";
@@ -84,12 +83,13 @@ test("before handover the only request is a snag, once possession is offered", a
   await updateRow(ctx, "bookings", home.booking.id, { possessionOfferedOn: make.day(0) });
   assert.equal(await attempt(LEAK), 403);
 
+  const openSnags = async () => (await home.owner.get(`${home.path}/journey`)).handover.openSnags;
   const snag = await raise(home, SNAG);
-  assert.equal(await openSnagCount(ctx, home.booking.id), 1);
+  assert.equal(await openSnags(), 1);
   await move(snag, "resolved");
-  assert.equal(await openSnagCount(ctx, home.booking.id), 0);
+  assert.equal(await openSnags(), 0);
   await home.owner.post(`/tickets/${snag.id}/reopen`, {});
-  assert.equal(await openSnagCount(ctx, home.booking.id), 1);
+  assert.equal(await openSnags(), 1);
 });
 
 test("bad input is refused, naming its field, and nothing is stored", async () => {

@@ -9,7 +9,8 @@ const cursor = z
 
 export const pageQuery = z.object({
   cursor: cursor.optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(30),
+  // Two screens of a phone.
+  limit: z.coerce.number().int().min(1).max(100).default(20),
 });
 
 /** One page of `query`, newest first by `column`, such as `notices.postedAt`, which it selects. */

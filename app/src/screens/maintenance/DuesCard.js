@@ -10,14 +10,14 @@ import PendingPayment from "../payments/PendingPayment";
 import { dueLine, lateFeeLine } from "./billLines";
 
 /** The oldest unpaid bill, which is the one to pay next. */
-const DuesCard = ({ data: { oldest, unpaidCount, summary } }) => {
+const DuesCard = ({ data: { oldest, unpaidCount, outstanding } }) => {
   const { t } = useTranslation();
   const lines = oldest
     ? [
         `${oldest.label} · ${unbroken(dueLine(oldest))}`,
         lateFeeLine(oldest),
         unpaidCount > 1 &&
-          t("maintenance.several", { bills: unpaidCount, amount: rupees(summary.outstanding) }),
+          t("maintenance.several", { bills: unpaidCount, amount: rupees(outstanding) }),
       ]
     : [];
   return (

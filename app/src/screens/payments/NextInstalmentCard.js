@@ -8,7 +8,6 @@ import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Tappable from "../../components/Tappable";
-import useAccount from "../../hooks/useAccount";
 import { openScreen } from "../../navigation/openScreen";
 import { unbroken } from "../../utils/unbroken";
 import { dueLabel } from "./dueLabel";
@@ -33,7 +32,7 @@ function tdsNote(t, { toDeveloper, toTaxOffice, inReview }) {
   return t("payments.tds.includes", { amount: rupees(toTaxOffice) });
 }
 
-const Owed = ({ next, summary }) => {
+const Owed = ({ next, overdue }) => {
   const { t } = useTranslation();
   const { id: instalmentId, outstanding, tds } = next;
   const isOnlyTds = tds?.toDeveloper === 0;
@@ -47,9 +46,9 @@ const Owed = ({ next, summary }) => {
         <AppText variant="amount">{rupees(outstanding)}</AppText>
         <AppText tone="muted">{`${next.label} · ${unbroken(dueLabel(next))}`}</AppText>
         {tds?.toTaxOffice > 0 && <AppText tone="muted">{tdsNote(t, tds)}</AppText>}
-        {summary.overdue > outstanding && (
+        {overdue > outstanding && (
           <AppText variant="label" tone="bad">
-            {t("payments.arrearsInAll", { amount: rupees(summary.overdue) })}
+            {t("payments.arrearsInAll", { amount: rupees(overdue) })}
           </AppText>
         )}
       </Tappable>
@@ -66,17 +65,14 @@ const Owed = ({ next, summary }) => {
   );
 };
 
-const NextInstalmentCard = ({ data: { next, summary } }) => {
+const NextInstalmentCard = ({ data: { next, overdue, paidInFull } }) => {
   const { t } = useTranslation();
-  const { unit } = useAccount();
-  if (next?.dueDate || next?.pendingPaymentId) return <Owed next={next} summary={summary} />;
+  if (next?.dueDate || next?.pendingPaymentId) return <Owed next={next} overdue={overdue} />;
   if (next) {
     const coming = t("payments.comingUp", { label: next.label, amount: rupees(next.outstanding) });
     return <NothingDue title={t("payments.nothingDue")} hint={`${coming} · ${dueLabel(next)}`} />;
   }
-  // Someone who has moved in needs no daily reminder that the home is paid for.
-  if (summary.total === 0 || unit.role === "resident") return null;
-  const hint = t("payments.allPaidHint", { amount: rupees(summary.total) });
+  const hint = t("payments.allPaidHint", { amount: rupees(paidInFull) });
   return <NothingDue title={t("payments.allPaid")} hint={hint} />;
 };
 

@@ -3,7 +3,6 @@ import * as z from "zod";
 import { HOUR } from "@portal/domain/dates";
 import { choice } from "@portal/domain/fields";
 import { unitLabel } from "@portal/domain/homes";
-import { Problem } from "@portal/domain/problems";
 import { safeFileName } from "@portal/domain/uploads";
 import { allowIf, isOwner, membershipOf, unitOwner } from "#modules/access/service";
 import { readLink, signLink } from "#modules/files/service";
@@ -45,8 +44,7 @@ const routes = [
     }),
     async handler({ ctx, actor, booking, query: { pack }, request }) {
       await throttle(ctx, `archive:${actor.userId}`, DOWNLOADS);
-      const { entries, leftOut } = await PACKS[pack].contents(ctx, booking);
-      if (entries.length === 0) throw new Problem("wrong_state", "There are no documents yet");
+      const leftOut = await PACKS[pack].leftOut(ctx, booking);
       const token = signLink(ctx, "archive", actor, { bookingId: booking.bookingId, pack });
       const downloadUrl = `${originOf(ctx, request)}/archives/${token}`;
       return { name: nameOf(ctx, booking, pack), mime: ZIP, downloadUrl, leftOut };
@@ -59,7 +57,7 @@ const routes = [
     access: archiveLinkHolder,
     response: ZIP,
     async handler({ ctx, booking, pack, reply }) {
-      const { entries } = await PACKS[pack].contents(ctx, booking);
+      const entries = await PACKS[pack].entries(ctx, booking);
       reply.type(ZIP).header("content-disposition", contentDisposition(nameOf(ctx, booking, pack)));
       return zipOf(ctx, entries);
     },

@@ -1,6 +1,7 @@
 // What goes into each ZIP. An entry is `{folder?, title}` with a `fileId`, or `mime` and `draw()`.
 import { DOCUMENT_GROUPS } from "@portal/domain/documents";
-import { documentsOf, receiptsAsDocuments } from "#modules/documents/service";
+import { Problem } from "@portal/domain/problems";
+import { documentsOf, hasPapers, receiptsAsDocuments } from "#modules/documents/service";
 import { drawStatement } from "#modules/statements/service";
 
 const inFolder = (document) => ({
@@ -9,38 +10,46 @@ const inFolder = (document) => ({
   title: document.reversedAt ? `${document.title} (reversed)` : document.title,
 });
 
-async function everything(ctx, booking) {
-  const papers = [
-    ...(await documentsOf(ctx, booking)),
-    ...(await receiptsAsDocuments(ctx, booking)),
-  ];
-  return { entries: papers.map(inFolder), leftOut: [] };
-}
+const all = {
+  title: "Documents",
+  async leftOut(ctx, booking) {
+    if (await hasPapers(ctx, booking)) return [];
+    throw new Problem("wrong_state", "There are no documents yet");
+  },
+  entries: async (ctx, booking) =>
+    [...(await documentsOf(ctx, booking)), ...(await receiptsAsDocuments(ctx, booking))].map(
+      inFolder,
+    ),
+};
 
-/** What a bank asks for before it pays an instalment of the loan. */
-async function forLender(ctx, booking) {
+async function latestDemand(ctx, booking) {
   const documents = await documentsOf(ctx, booking);
   const letter = documents.find(({ paper }) => paper === "demandLetter");
   const certificate = documents.find(
     ({ paper, milestoneId }) =>
       paper === "architectCertificate" && milestoneId && milestoneId === letter?.milestoneId,
   );
-  const statement = {
-    title: "Statement of account",
-    mime: "application/pdf",
-    draw: () => drawStatement(ctx, booking.bookingId, {}),
-  };
-  const receipts = (await receiptsAsDocuments(ctx, booking)).filter((it) => !it.reversedAt);
-  return {
-    entries: [letter, certificate, statement, ...receipts.map(inFolder)].filter(Boolean),
-    leftOut: [
-      !letter && "demandLetter",
-      letter?.milestoneId && !certificate && "architectCertificate",
-    ].filter(Boolean),
-  };
+  return { letter, certificate };
 }
 
-export const PACKS = {
-  all: { title: "Documents", contents: everything },
-  lender: { title: "Papers for the lender", contents: forLender },
+/** What a bank asks for before it pays an instalment of the loan. */
+const lender = {
+  title: "Papers for the lender",
+  async leftOut(ctx, booking) {
+    const { letter, certificate } = await latestDemand(ctx, booking);
+    if (!letter) return ["demandLetter"];
+    return letter.milestoneId && !certificate ? ["architectCertificate"] : [];
+  },
+  async entries(ctx, booking) {
+    const { letter, certificate } = await latestDemand(ctx, booking);
+    const statement = {
+      title: "Statement of account",
+      mime: "application/pdf",
+      draw: () => drawStatement(ctx, booking.bookingId, {}),
+    };
+    const receipts = (await receiptsAsDocuments(ctx, booking)).filter((it) => !it.reversedAt);
+    return [letter, certificate, statement, ...receipts.map(inFolder)].filter(Boolean);
+  },
 };
+
+export const PACKS = { all, lender };

@@ -10,6 +10,7 @@ import {
   summarise,
 } from "@portal/domain/dues";
 import { isResident, unitMember } from "#modules/access/service";
+import { outstandingSql } from "#modules/ledger/service";
 import { compiledOnce } from "#platform/compiledOnce";
 import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
@@ -47,18 +48,19 @@ const summary = z.object({
 
 const pendingPaymentId = sql`(select id from payments where target_id = dues.id and status = 'pending')`;
 
-const billRows = compiledOnce((ctx, { bookingId }) =>
+const billRows = compiledOnce((ctx, { bookingId }, which) =>
   ctx.db
     .selectFrom("dues")
     .select(["id", "label", "period", "amount", "lateFee", "paidAmount", "paidOnTime", "dueDate"])
     .select(pendingPaymentId.as("pendingPaymentId"))
     .where((due) => due.and({ bookingId, kind: "bill" }))
+    .$if(which === "owed", (query) => query.where(outstandingSql(ctx.clock.today()), ">", 0))
     .orderBy("period", "desc"),
 );
 
 /** A booking's bills, latest month first. */
-async function billsOf({ ctx, booking }) {
-  const rows = await billRows(ctx, booking);
+async function billsOf({ ctx, booking }, which = "all") {
+  const rows = await billRows(ctx, booking, which);
   const today = ctx.clock.today();
   return {
     items: rows.map((row) => presentBill({ unitId: booking.unitId, ...row }, today)),
@@ -80,7 +82,11 @@ export const routes = [
 export const homeCards = {
   bills: {
     when: isResident,
-    shape: z.object({ oldest: billShape.nullable(), unpaidCount: shapes.count, summary }),
-    load: async (call) => duesOf(await billsOf(call)),
+    shape: z.object({
+      oldest: billShape.nullable(),
+      unpaidCount: shapes.count,
+      outstanding: shapes.paise,
+    }),
+    load: async (call) => duesOf(await billsOf(call, "owed")),
   },
 };

@@ -5,7 +5,7 @@ import { DOCUMENT_GROUPS, DOCUMENT_TYPES, PAPERS, typeOfGroup } from "@portal/do
 import { fileUrlOf } from "@portal/domain/fields";
 import { scopeFiles } from "#modules/files/service";
 import { compiledOnce } from "#platform/compiledOnce";
-import { extended, insertRows } from "#platform/queries";
+import { extended, insertRows, isAmong } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 const NEW_FOR = 30 * DAY;
@@ -75,11 +75,21 @@ function listing(papersOf) {
     });
 }
 
-/** What a booking's owners see now, newest first, without receipts. */
-export const documentsOf = listing((ctx) => ctx.db.selectFrom("bookingDocuments").selectAll());
+const currentPapers = (ctx) => ctx.db.selectFrom("bookingDocuments").selectAll();
 
-/** The purchase's receipts, in the shape of documents. */
-export const receiptsAsDocuments = listing((ctx) =>
+/** What a booking's owners see now, newest first, without receipts. */
+export const documentsOf = listing(currentPapers);
+
+/** A function like `documentsOf`, for only the newest `count` of each of these papers. */
+export const newestPapers = (papers, count) =>
+  listing((ctx) => {
+    const place = sql`row_number() over (
+      partition by booking_id, paper order by uploaded_at desc, title desc)`;
+    const ranked = currentPapers(ctx).select(place.as("place")).where(isAmong("paper", papers));
+    return ctx.db.selectFrom(ranked.as("ranked")).selectAll().where("place", "<=", count);
+  });
+
+const receiptPapers = (ctx) =>
   ctx.db
     .selectFrom("receipts")
     .innerJoin("payments", "payments.id", "receipts.paymentId")
@@ -94,5 +104,25 @@ export const receiptsAsDocuments = listing((ctx) =>
       sql.lit("receipt").as("paper"),
       sql`'Receipt ' || receipts.number`.as("title"),
     ])
-    .where("targetType", "=", "instalment"),
+    .where("targetType", "=", "instalment");
+
+/** The purchase's receipts, in the shape of documents. */
+export const receiptsAsDocuments = listing(receiptPapers);
+
+const anyPapers = compiledOnce((ctx, { bookingId }) =>
+  ctx.db.selectNoFrom(({ exists, or }) =>
+    or(
+      [currentPapers, receiptPapers].map((papersOf) =>
+        exists(
+          ctx.db
+            .selectFrom(papersOf(ctx).as("paper"))
+            .select("id")
+            .where("bookingId", "=", bookingId),
+        ),
+      ),
+    ).as("isAny"),
+  ),
 );
+
+/** Whether a booking has any document or receipt. */
+export const hasPapers = async (ctx, booking) => (await anyPapers(ctx, booking))[0].isAny;

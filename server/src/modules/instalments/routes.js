@@ -1,7 +1,7 @@
 import * as z from "zod";
-import { isOwner, unitOwner } from "#modules/access/service";
+import { isOwner, isResident, unitOwner } from "#modules/access/service";
 import * as shapes from "#platform/shapes";
-import { nextInstalment, ownersSchedule } from "./schedule.js";
+import { ownersSchedule, stillOwed } from "./schedule.js";
 import { instalmentShape, summaryShape } from "./shapes.js";
 
 export const routes = [
@@ -18,10 +18,18 @@ export const routes = [
 export const homeCards = {
   instalments: {
     when: isOwner,
-    shape: z.object({ next: instalmentShape.nullable(), summary: summaryShape }),
+    shape: z.object({
+      next: instalmentShape.optional(),
+      overdue: shapes.paise.optional(),
+      paidInFull: shapes.paise.optional(),
+    }),
     async load({ ctx, booking }) {
-      const { items, summary } = await ownersSchedule(ctx, booking);
-      return { next: nextInstalment(items), summary };
+      const owed = await stillOwed(ctx, booking);
+      if (owed.next) return owed;
+      // Someone who has moved in needs no daily reminder that the home is paid for.
+      if (isResident(booking)) return undefined;
+      const { paid } = (await ownersSchedule(ctx, booking)).summary;
+      return paid > 0 ? { paidInFull: paid } : undefined;
     },
   },
 };

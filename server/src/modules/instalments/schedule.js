@@ -7,7 +7,6 @@ import { expectedPossessionSql } from "#modules/bookings/service";
 import { creditOf, creditSql } from "#modules/ledger/service";
 import { savedRulesSql, tdsRuleFrom } from "#modules/paymentRules/service";
 import { compiledOnce } from "#platform/compiledOnce";
-import { extended } from "#platform/queries";
 import { presentInstalment } from "./service.js";
 
 const expectedDate = sql`case when step = 'possession' then (
@@ -39,7 +38,7 @@ function tdsOf(instalment, booking, rule) {
   return { rate: rule.rate, amount: tds, credited, inReview, ...owed };
 }
 
-const instalmentRows = compiledOnce((ctx, { bookingId }) =>
+const instalmentRows = compiledOnce((ctx, { bookingId }, which) =>
   ctx.db
     .selectFrom("dues")
     .leftJoin("milestones", "milestones.id", "dues.milestoneId")
@@ -47,31 +46,43 @@ const instalmentRows = compiledOnce((ctx, { bookingId }) =>
     .leftJoin(tdsCredits(bookingId).as("credits"), "credits.dueId", "dues.id")
     .leftJoin(tdsReviews(bookingId).as("reviews"), "reviews.instalmentId", "dues.id")
     .select(["dues.id", "label", "amount", "paidAmount", "dueDate", "milestoneId", "step"])
-    .select([expectedDate.as("expectedDate"), creditSql(bookingId, "instalment").as("credit")])
+    .select(expectedDate.as("expectedDate"))
     .select(["pendingPaymentId", "rejectedPaymentId", "tdsCredited", "tdsInReview"])
     .select(savedRulesSql.as("savedRules"))
     .where("dues.bookingId", "=", bookingId)
     .where("kind", "=", "instalment")
+    .$call((query) =>
+      which === "owed"
+        ? query.whereRef("paidAmount", "<", "amount")
+        : query.select(creditSql(bookingId, "instalment").as("credit")),
+    )
     .orderBy("dueDate")
     .orderBy("dues.seq"),
 );
 
-/** Dated instalments in date order, then the rest in the plan's order, with their totals. */
-export async function ownersSchedule(ctx, booking) {
-  const { bookingId, unitId, gstRate } = booking;
-  const rows = await instalmentRows(ctx, booking);
+async function instalmentsOf(ctx, booking, which) {
+  const { unitId, gstRate } = booking;
+  const rows = await instalmentRows(ctx, booking, which);
   const [today, rule] = [ctx.clock.today(), tdsRuleFrom(rows[0]?.savedRules)];
   const items = rows.map((row) => {
     const instalment = presentInstalment(row, today);
     const { gst } = gstSplit(row.amount, gstRate);
-    return extended(instalment, { unitId, gstRate, gst, tds: tdsOf(instalment, booking, rule) });
+    const tds = tdsOf(instalment, booking, rule);
+    return Object.assign(instalment, { unitId, gstRate, gst, tds });
   });
-  const credit = rows[0]?.credit ?? (await creditOf(ctx, bookingId, "instalment"));
-  return { items, summary: { credit, ...summarise(rows, today) } };
+  return { items, summary: summarise(rows, today) };
 }
 
-/** The first that needs something from the buyer, or else the first that is waiting for staff. */
-export function nextInstalment(items) {
-  const owed = items.filter((item) => item.outstanding > 0);
-  return owed.find((item) => item.outstanding > (item.tds?.inReview ?? 0)) ?? owed[0] ?? null;
+/** Dated instalments in date order, then the rest in the plan's order, with their totals. */
+export async function ownersSchedule(ctx, booking) {
+  const { items, summary } = await instalmentsOf(ctx, booking, "all");
+  const credit = items[0]?.credit ?? (await creditOf(ctx, booking.bookingId, "instalment"));
+  return { items, summary: { credit, ...summary } };
+}
+
+/** `next` is the first that needs something from the buyer, or else the first that waits for staff. */
+export async function stillOwed(ctx, booking) {
+  const { items, summary } = await instalmentsOf(ctx, booking, "owed");
+  const next = items.find((item) => item.outstanding > (item.tds?.inReview ?? 0)) ?? items[0];
+  return { next, overdue: summary.overdue };
 }

@@ -9,13 +9,13 @@ import {
 } from "@portal/domain/journey";
 import { isOwner, unitOwner } from "#modules/access/service";
 import { salesStaff } from "#modules/bookings/service";
-import { documentShape, documentsOf } from "#modules/documents/service";
+import { documentShape, newestPapers } from "#modules/documents/service";
 import { extended } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 import { journeyRecords, presentJourney } from "./service.js";
 
 // A tall tower gathers dozens of certificates. The rest are in Documents.
-const PAPERS_PER_STEP = 2;
+const stepPapersOf = newestPapers(Object.values(STEP_PAPERS).filter(Boolean), 2);
 
 const stepName = z.enum(JOURNEY_STEPS);
 
@@ -84,11 +84,10 @@ const journeyShape = shapes.listOf(stepShape, {
 async function readJourney(ctx, booking) {
   const [records, documents] = await Promise.all([
     journeyRecords(ctx, booking.bookingId),
-    documentsOf(ctx, booking),
+    stepPapersOf(ctx, booking),
   ]);
   const { steps, ...journey } = presentJourney(records);
-  const papersOf = (name) =>
-    documents.filter(({ paper }) => paper === STEP_PAPERS[name]).slice(0, PAPERS_PER_STEP);
+  const papersOf = (name) => documents.filter(({ paper }) => paper === STEP_PAPERS[name]);
   const items = steps.map((step) => extended(step, { documents: papersOf(step.name) }));
   return { ...journey, items, home: records, handover: records };
 }

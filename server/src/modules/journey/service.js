@@ -7,7 +7,7 @@ import { Problem } from "@portal/domain/problems";
 import { certifiedOnSql, coversUnitSql, describedBookings } from "#modules/bookings/service";
 import { fileDocuments } from "#modules/documents/service";
 import { ownUploads } from "#modules/files/service";
-import { openSnagCount } from "#modules/tickets/service";
+import { openSnagCountSql } from "#modules/tickets/service";
 import { compiledOnce } from "#platform/compiledOnce";
 import { extended } from "#platform/queries";
 
@@ -58,6 +58,7 @@ const recordRows = compiledOnce((ctx, { bookingId }) =>
       allottedAtSql.as("allottedAt"),
       certifiedOnSql.as("certifiedOn"),
       hasFreeSlotsSql(ctx.clock.now()).as("hasFreeSlots"),
+      openSnagCountSql(ctx, bookingId).as("openSnags"),
     ])
     .where("bookings.id", "=", bookingId),
 );
@@ -67,9 +68,8 @@ export async function journeyRecords(ctx, bookingId) {
   const [now, today] = [ctx.clock.now(), ctx.clock.today()];
   const [records] = await recordRows(ctx, { bookingId });
   if (!records) throw new Problem("not_found");
-  const openSnags = records.possessionOfferedOn ? await openSnagCount(ctx, bookingId) : 0;
   const { outstanding } = summarise(records.instalments, today);
-  return extended(records, { openSnags, outstanding, now, today });
+  return extended(records, { outstanding, now, today });
 }
 
 export function presentJourney(records) {

@@ -29,12 +29,20 @@ const isRead = ({ userId }) =>
 const noticesOf = (ctx, { projectId }) =>
   ctx.db.selectFrom("notices").where("projectId", "=", projectId);
 
+const ownNotices = (ctx, booking) =>
+  noticesOf(ctx, booking).selectAll().select(isRead(booking).as("isRead"));
+
+const alertsOf = compiledOnce((ctx, booking) =>
+  ownNotices(ctx, booking).where("category", "=", "alert").orderBy("postedAt", "desc"),
+);
+
 async function feedOf(ctx, booking, { category, ...page }) {
-  const all = noticesOf(ctx, booking).selectAll().select(isRead(booking).as("isRead"));
+  const all = ownNotices(ctx, booking);
   if (category) return newestFirst(all.where("category", "=", category), "notices.postedAt", page);
-  const others = await newestFirst(all.where("category", "!=", "alert"), "notices.postedAt", page);
-  if (page.cursor) return others;
-  const pinned = await all.where("category", "=", "alert").orderBy("postedAt", "desc").execute();
+  const [pinned, others] = await Promise.all([
+    page.cursor ? [] : alertsOf(ctx, booking),
+    newestFirst(all.where("category", "!=", "alert"), "notices.postedAt", page),
+  ]);
   return { ...others, items: [...pinned, ...others.items] };
 }
 

@@ -54,8 +54,11 @@ export const routes = [
       const feed = feedOf(ctx, user.id)
         .selectAll()
         .select(sql`read_at is not null`.as("isRead"));
-      const page = await newestFirst(feed, "notifications.createdAt", query);
-      return { ...page, unreadCount: await unreadCount(ctx, user.id) };
+      const [page, unread] = await Promise.all([
+        newestFirst(feed, "notifications.createdAt", query),
+        unreadCount(ctx, user.id),
+      ]);
+      return { ...page, unreadCount: unread };
     },
   },
   {

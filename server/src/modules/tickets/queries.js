@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { DAY } from "@portal/domain/dates";
 import { ACTIVE_STATUSES, KINDS_BY_GROUP, REOPEN_DAYS } from "@portal/domain/tickets";
-import { countOf, isAmong } from "#platform/queries";
+import { isAmong } from "#platform/queries";
 
 export const hasLapsed = (ctx) =>
   sql`tickets.status = 'resolved' and resolved_at <= ${ctx.clock.after(-REOPEN_DAYS * DAY)}`;
@@ -28,5 +28,8 @@ export const summarised = (ctx, tickets) =>
     .select(["id", "number", "kind", "category", "subject", "createdAt", "updatedAt"])
     .select([currentStatus(ctx).as("status"), latestMessage.as("latestMessage")]);
 
-export const openSnagCount = (ctx, bookingId) =>
-  countOf(ticketsOf(ctx, bookingId, "requests").where("desk", "=", "snags").where(isActive));
+export const openSnagCountSql = (ctx, bookingId) =>
+  ticketsOf(ctx, bookingId, "requests")
+    .where("desk", "=", "snags")
+    .where(isActive)
+    .select(sql`count(*)`.as("count"));

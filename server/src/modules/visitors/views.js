@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { VISITOR_STATUSES, visitorStatus } from "@portal/domain/visitors";
 import { unitLabelSql } from "#modules/homes/service";
-import { firstOrNotFound } from "#platform/queries";
+import { extended, firstOrNotFound } from "#platform/queries";
 import * as shapes from "#platform/shapes";
 
 /** What guards and staff see: everything but the pass code. */
@@ -38,7 +38,7 @@ export const waitingVisitors = (ctx) =>
     .where("expiresAt", ">", ctx.clock.now())
     .orderBy("createdAt");
 
-export const present = (row, ctx) => ({ ...row, status: visitorStatus(row, ctx.clock.now()) });
+export const present = (row, ctx) => extended(row, { status: visitorStatus(row, ctx.clock.now()) });
 
 export const shown = async (ctx, { id }) =>
   present(await firstOrNotFound(visitors(ctx).where("visitors.id", "=", id)), ctx);
