@@ -62,7 +62,7 @@ export const WALKS = {
       framedStop(/^1 of \d/, press(/^Agreement for sale/)),
       stop("Ask a question", link("help/queries")),
       stop("Subject", press("Ask a question")),
-      stop(/ is due in /, link("notifications")),
+      stop("Site walk with the engineers", link("notifications")),
       stop("Sign out", back, tab("Profile")),
       stop("What the app calls you", press("Name and email")),
       stop("Always on", back, press("Notification settings")),

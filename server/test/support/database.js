@@ -4,9 +4,13 @@ import { existsSync } from "node:fs";
 import { cp, mkdtemp, readdir, readFile, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setFlagsFromString } from "node:v8";
 import pg from "pg";
 import { openDatabase } from "#platform/database";
 import { migrate } from "#platform/migrate";
+
+// A test's embedded database is gone too soon to repay optimising any but its busiest code.
+setFlagsFromString("--wasm-tiering-budget=100000000");
 
 const SERVER_URL = process.env.TEST_DATABASE_URL;
 const MIGRATIONS = new URL("../../migrations/", import.meta.url);
