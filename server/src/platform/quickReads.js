@@ -6,7 +6,7 @@ import pg from "pg";
 import { blankRow, camelCase } from "./naming.js";
 import { PreparingClient } from "./preparingClient.js";
 
-const READS_PER_TRIP = 16;
+const READS_PER_TRIP = 32;
 
 function rowReader(fields) {
   const names = fields.map(({ name }) => camelCase(name));

@@ -47,7 +47,7 @@ export const userOrStaff = {
   async identify(ctx, request) {
     if (!request.headers.authorization) return identifyStaff(ctx, request);
     const actor = identifyUser(ctx, request);
-    await userOf(ctx, actor);
+    await userOf({ db: ctx.quickDb }, actor);
     return actor;
   },
 };

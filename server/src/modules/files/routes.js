@@ -2,6 +2,7 @@ import * as z from "zod";
 import { HOUR } from "@portal/domain/dates";
 import { fileIdOf, fileUrl } from "@portal/domain/fields";
 import { signedIn, userOrStaff } from "#modules/access/service";
+import { compiledOnce } from "#platform/compiledOnce";
 import { originOf } from "#platform/origin";
 import { isAmong, rowById } from "#platform/queries";
 import * as shapes from "#platform/shapes";
@@ -23,13 +24,15 @@ const fileReader = {
   },
 };
 
-async function noteOpening(ctx, { userId }, file) {
-  if (!userId || !isPurchaseFile(file)) return;
-  await ctx.db
+const addOpening = compiledOnce((ctx, { fileId, userId }) =>
+  ctx.db
     .insertInto("fileOpenings")
-    .values({ fileId: file.id, userId, openedAt: ctx.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .values({ fileId, userId, openedAt: ctx.clock.now() })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+async function noteOpening(ctx, { userId }, file) {
+  if (userId && isPurchaseFile(file)) await addOpening(ctx, { fileId: file.id, userId });
 }
 
 export const routes = [
