@@ -23,19 +23,15 @@ const GATEWAY_SAYS = {
 };
 
 function warningsOf(payment, { amount, method, bankReference }) {
-  const isByBank = method !== "gateway";
   return [
     payment.isReferenceShared && "Another payment has this bank reference. One credit counts once.",
-    isByBank &&
+    method !== "gateway" &&
       bankReference &&
       !USUAL_BANK_REFERENCE.test(bankReference) &&
       "This does not look like a usual bank reference.",
     typeof amount === "number" &&
       amount !== payment.amount &&
       `The buyer entered ${rupees(payment.amount)}. The receipt will show ${rupees(amount)}.`,
-    isByBank &&
-      payment.providerRef &&
-      "The buyer also opened the gateway. If that is where the money came from, choose Online payment.",
   ].filter(Boolean);
 }
 
@@ -59,6 +55,7 @@ function ConfirmationInputs({ payment }) {
         <BooleanInput
           source="isSeparatePayment"
           label="A separate payment from anything paid online"
+          helperText="The buyer also opened the gateway's checkout"
         />
       )}
       {warningsOf(payment, typed).map((warning) => (
