@@ -11,8 +11,7 @@ import * as shapes from "#platform/shapes";
 import { lacksPapersSql, missingPapersSql } from "./expected.js";
 import { filingStaff } from "./staffRoutes.js";
 
-const lackingPapers = (ctx) =>
-  describedBookings(ctx).where("bookings.endedAt", "is", null).where(lacksPapersSql);
+const standingBookings = (ctx) => describedBookings(ctx).where("bookings.endedAt", "is", null);
 
 const targetShape = z.object({
   tower: shapes.text,
@@ -58,7 +57,7 @@ export const overviewRoutes = [
     name: "missing-papers",
     noun: "booking with missing papers",
     read: filingStaff,
-    select: (ctx) => lackingPapers(ctx).select(missingPapersSql.as("missing")),
+    select: (ctx) => standingBookings(ctx).select(missingPapersSql.as("missing")),
     shape: z.object({
       id: shapes.id,
       projectId: shapes.id,
@@ -72,9 +71,10 @@ export const overviewRoutes = [
     search: ["unitLabel", "projectName", "ownerNames"],
     filters: {
       projectId: id,
+      // Always applied. As a filter, it is not worked out again for the rows of the page.
       paper: {
-        schema: choice(Object.keys(EXPECTED_PAPERS)),
-        where: (paper) => sql`${paper} = any(missing)`,
+        schema: choice(["any", ...Object.keys(EXPECTED_PAPERS)]).default("any"),
+        where: (paper) => lacksPapersSql("id", paper === "any" ? undefined : [paper]),
       },
     },
   }),
@@ -92,7 +92,7 @@ export const overviewRoutes = [
 export const missingPapers = {
   label: "Bookings with missing papers",
   access: filingStaff,
-  count: (ctx) => countOf(lackingPapers(ctx).clearSelect()),
+  count: (ctx) => countOf(standingBookings(ctx).clearSelect().where(lacksPapersSql("bookings.id"))),
   resource: "missing-papers",
   filter: {},
 };

@@ -21,16 +21,14 @@ function issued(ctx, scope) {
     .where("issuedAt", "<", instantInIndia(daysAfter(to, 1)));
 }
 
-const taxPart = (name) => sql`(contents->'tax'->${sql.lit(name)})::bigint`.as(name);
+const taxPart = (name) => `tax_${name} as ${name}`;
 const stands = sql`reversed_at is null`;
 
 async function load(ctx, scope) {
-  // `offset 0` makes the database pick these figures out before it sorts whole receipts.
   const figures = issued(ctx, scope)
     .clearSelect()
     .select(sql`date_trunc('month', issued_at at time zone interval '+05:30')`.as("start"))
-    .select(["amount", "reversedAt", ...TAX_PARTS.map(taxPart)])
-    .offset(sql.lit(0));
+    .select(["amount", "reversedAt", ...TAX_PARTS.map(taxPart)]);
   const items = await ctx.db
     .selectFrom(figures.as("figures"))
     .select([
