@@ -44,7 +44,7 @@ export const WALKS = {
       stop("Withdraw this payment?", press("Withdraw")),
       framedStop("Send for checking", close, pressInFrame("I have paid")),
       framedStop("Simulated checkout", pressInFrame("Close"), pressInFrame("Pay online")),
-      stop("₹60,000 received", pressInFrame("Approve payment")),
+      stop("View receipt", pressInFrame("Approve payment")),
       framedStop("1 of 1", press("View receipt")),
       stop(/in all$/, link("receipts")),
       stop("Outstanding today", press("Statement")),
