@@ -119,6 +119,7 @@ test("a feed of 500 photos fetches only thumbnails in view, and pages as it scro
     await expect(shown(phone, "Day 0")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
   await expectDrawn(phone, /Day 0/);
+  expect(fetched).toContain(covers[0]);
   expect([...fetched].filter((url) => !covers.includes(url))).toEqual([]);
 });
 

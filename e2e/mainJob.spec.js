@@ -75,7 +75,7 @@ test("staff set up a buyer from nothing, who sees the photos, pays and opens the
   await signInByCode(phone, number);
   await openTab(phone, "Progress");
   await tap(phone, /Banyan plinth/);
-  await expectDrawn(phone, /Footings are cast/);
+  expect(await expectDrawn(phone, /Footings are cast/)).toBe(400);
   await tap(phone, "Back");
 
   await openTab(phone, "Home");

@@ -44,7 +44,11 @@ export const WALKS = {
       stop("Withdraw this payment?", press("Withdraw")),
       framedStop("Send for checking", close, pressInFrame("I have paid")),
       framedStop("Simulated checkout", pressInFrame("Close"), pressInFrame("Pay online")),
-      stop("View receipt", pressInFrame("Approve payment")),
+      // A toast says the same while the hand-off is still closing.
+      {
+        steps: [pressInFrame("Approve payment")],
+        shows: (page) => page.getByRole("heading", { name: "₹60,000 received" }),
+      },
       framedStop("1 of 1", press("View receipt")),
       stop(/in all$/, link("receipts")),
       stop("Outstanding today", press("Statement")),

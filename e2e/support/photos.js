@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 
-/** Waits until the app's photo of that name has real pixels. Its frame is there from the start. */
+/** Waits until the app's photo of that name has real pixels, and gives their width. */
 export async function expectDrawn(page, name) {
   const image = page.getByRole("img", { name }).filter({ visible: true }).first().locator("img");
-  await expect.poll(() => image.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
+  const width = () => image.evaluate(({ naturalWidth }) => naturalWidth);
+  await expect.poll(width).toBeGreaterThan(0);
+  return width();
 }
