@@ -2,6 +2,7 @@ import * as z from "zod";
 import { isOwner, isResident, unitOwner } from "#modules/access/service";
 import * as shapes from "#platform/shapes";
 import { ownersSchedule, stillOwed } from "./schedule.js";
+import { scheduleOf } from "./service.js";
 import { instalmentShape, summaryShape } from "./shapes.js";
 
 export const routes = [
@@ -28,7 +29,7 @@ export const homeCards = {
       if (owed.next) return owed;
       // Someone who has moved in needs no daily reminder that the home is paid for.
       if (isResident(booking)) return undefined;
-      const { paid } = (await ownersSchedule(ctx, booking)).summary;
+      const { paid } = (await scheduleOf(ctx, booking.bookingId)).summary;
       return paid > 0 ? { paidInFull: paid } : undefined;
     },
   },
